@@ -1,0 +1,23 @@
+import type { PermissionStatus } from '@/types/permissionStatus';
+import type { ReminderList } from '@/types/reminderList';
+import type { Task, TaskFields } from '@/types/task';
+
+/** The device's reminders store. Each write returns the saved task, whose id can differ from the one passed. */
+export interface RemindersGateway {
+  getPermissionStatus(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  getLists(): Promise<ReminderList[]>;
+  /** Returns the open tasks of the lists. */
+  getTasks(listIds: string[]): Promise<Task[]>;
+  /** Returns the tasks that exist, open or completed. */
+  getTasksByIds(taskIds: string[]): Promise<Task[]>;
+  create(fields: TaskFields): Promise<Task>;
+  update(taskId: string, changes: Partial<TaskFields>): Promise<Task>;
+  /** Advances a repeating task, unless its due date differs from `expectedDueAt`. */
+  complete(taskId: string, expectedDueAt: string | null): Promise<Task>;
+  /** Reverses `complete`. `task` is the task as it was before the completion. */
+  reopen(task: Task): Promise<Task>;
+  delete(taskId: string): Promise<void>;
+  /** Calls `onChange` after any change, including the app's own writes. Returns the unsubscribe function. */
+  subscribe(onChange: () => void): () => void;
+}

@@ -1,0 +1,5 @@
+export interface SyncSlice {
+  lastReceivedAt: number | null;
+}
+
+export const initialSyncSlice: SyncSlice = { lastReceivedAt: null };
