@@ -13,6 +13,14 @@ export const pendingWriteSchema = z.object({
   id: z.string().min(1),
   operation: taskOperationSchema,
   createdAt: timestampSchema,
+  /** Saved before the write is sent. Null means that the write has certainly not taken effect. */
+  attempt: z
+    .object({
+      count: z.number().int().positive(),
+      /** For a create or a move: the tasks that already had the same title in the destination list. */
+      existingTaskIds: z.array(z.string()),
+    })
+    .nullable(),
   /** `message` is shown to the user. A permanent failure waits for Retry or Discard. */
   failure: z.object({ message: z.string(), isPermanent: z.boolean() }).nullable(),
 });

@@ -2,7 +2,34 @@ import type { PermissionStatus } from '@/types/permissionStatus';
 import type { ReminderList } from '@/types/reminderList';
 import type { Task, TaskFields } from '@/types/task';
 
-/** The device's reminders store. Each write returns the saved task, whose id can differ from the one passed. */
+/** The raw values of `RemindersErrorCode` in modules/reminders. */
+export const REMINDERS_ERROR_CODES = [
+  'permissionDenied',
+  'taskNotFound',
+  'listNotFound',
+  'listReadOnly',
+  'moveUnsupported',
+  'invalidFields',
+  'unavailable',
+] as const;
+
+export type RemindersErrorCode = (typeof REMINDERS_ERROR_CODES)[number];
+
+export class RemindersError extends Error {
+  constructor(
+    readonly code: RemindersErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'RemindersError';
+  }
+}
+
+/**
+ * The device's reminders store. Each write returns the saved task, whose id can differ from the one passed.
+ * Writes take effect in call order, but responses can arrive in any order. Calls reject with `RemindersError`;
+ * after the code `unavailable`, the write may or may not have taken effect.
+ */
 export interface RemindersGateway {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
