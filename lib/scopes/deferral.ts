@@ -1,0 +1,38 @@
+import { getStartOfDate } from '@/lib/dates/calendarDate';
+import { getDeadline, getDueCalendarDate } from '@/lib/dates/dueDate';
+import type { DayMembership } from '@/types/dayMembership';
+import type { Scope } from '@/types/scope';
+import type { FinishedTask, Task } from '@/types/task';
+
+import { getDayDate } from './days';
+import { isMember } from './memberships';
+
+const REPEATING_TASK_LEAD_TIME_MS = 60 * 60 * 1000;
+
+interface DeferralContext {
+  scopeKind: Scope['kind'];
+  membership?: DayMembership;
+  /** The occurrence of this task that was completed last. */
+  finishedTask?: FinishedTask;
+}
+
+/** Returns the instant from which `task` is a candidate, or 0 when it is never deferred. */
+export function getDeferralEnd(task: Task, { scopeKind, membership, finishedTask }: DeferralContext): number {
+  const isDeferredByUser = membership?.isDeferred === true && isMember(task, membership);
+  if (scopeKind === 'tomorrow' || (task.recurrence === null && !isDeferredByUser)) return 0;
+
+  const deadline = getDeadline(task);
+  const dueDate = getDueCalendarDate(task);
+  if (deadline === null || dueDate === null) return 0;
+  if (isDeferredByUser) return deadline;
+
+  const occurrenceStart =
+    scopeKind === 'today' && task.hasTime ? deadline - REPEATING_TASK_LEAD_TIME_MS : getStartOfDate(dueDate);
+  if (!finishedTask || finishedTask.dueAt === task.dueAt || finishedTask.finishedAt < occurrenceStart) {
+    return occurrenceStart;
+  }
+
+  // An overdue or hourly task advanced to an occurrence that had already started. It must not return as #1 at once.
+  const isDueTimeAhead = task.hasTime && deadline > finishedTask.finishedAt;
+  return isDueTimeAhead ? deadline : getStartOfDate(getDayDate('tomorrow', finishedTask.finishedAt));
+}
