@@ -1,0 +1,150 @@
+import {
+  cleanUpComparisons,
+  compareByTieOrder,
+  deleteComparisons,
+  findUndefeatedTasks,
+  recordComparisons,
+} from '@/lib/ranking';
+import { describeTasks, quoteTitle } from '@/lib/tasks/title';
+import { formatCount } from '@/lib/text/plural';
+import type { AppState, AppStore } from '@/stores/appStore';
+import { commitChange } from '@/stores/commitChange';
+import { isVisibleInScope } from '@/stores/selectors/comparisons';
+import { selectRankingInput } from '@/stores/selectors/ranking';
+import { selectOpenReviews, selectScopeTasks } from '@/stores/selectors/scopes';
+import { selectTask, selectTasks } from '@/stores/selectors/tasks';
+import { getNextVersion } from '@/stores/selectors/timestamps';
+import type { Comparison } from '@/types/comparison';
+
+interface Answer {
+  scopeId: string;
+  winnerId: string;
+  loserIds: string[];
+  isTie?: boolean;
+}
+
+function recordAnswer(
+  store: AppStore,
+  comparisons: Comparison[],
+  { scopeId, winnerId, loserIds, isTie = false }: Answer,
+): Comparison[] {
+  const version = getNextVersion(store);
+  const newComparisons = loserIds.map((loserId): Comparison => ({
+    id: store.createId(),
+    scopeId,
+    winnerId,
+    loserId,
+    createdAt: version.updatedAt,
+    deviceId: version.updatedBy,
+    source: 'app',
+    isTie,
+    deleted: false,
+    deletedReason: null,
+    ...version,
+  }));
+  return recordComparisons(comparisons, newComparisons, selectOpenReviews(store.getState()));
+}
+
+/** Leaves the comparisons of other scopes' open reviews untouched. */
+function deleteVisibleComparisons(
+  state: AppState,
+  scopeId: string | null,
+  isMatch: (comparison: Comparison) => boolean,
+): Comparison[] {
+  const openReviews = selectOpenReviews(state);
+  return deleteComparisons(
+    state.comparisons,
+    (comparison) => isMatch(comparison) && isVisibleInScope(comparison, scopeId, openReviews),
+  );
+}
+
+export function answerComparison(store: AppStore, answer: Answer): void {
+  commitChange(store, {
+    actionName: 'Compare',
+    tables: { comparisons: recordAnswer(store, store.getState().comparisons, answer) },
+  });
+}
+
+/** Records "Can't decide": the first of `taskIds` in tie order wins. */
+export function answerTie(store: AppStore, scopeId: string, taskIds: string[]): void {
+  const [winnerId, ...loserIds] = selectTasks(store.getState(), taskIds)
+    .sort(compareByTieOrder)
+    .map((task) => task.id);
+  answerComparison(store, { scopeId, winnerId, loserIds, isTie: true });
+}
+
+export function makeTopTask(store: AppStore, scopeId: string, taskId: string): void {
+  const state = store.getState();
+  const task = selectTask(state, taskId);
+  if (!task) return;
+
+  const comparisons = deleteVisibleComparisons(state, scopeId, ({ loserId }) => loserId === task.id);
+  const loserIds = findUndefeatedTasks({ ...selectRankingInput(state, scopeId), comparisons })
+    .map(({ id }) => id)
+    .filter((id) => id !== task.id);
+  commitChange(store, {
+    actionName: 'Make #1',
+    message: `Now #1: ${quoteTitle(task)}`,
+    tables: { comparisons: recordAnswer(store, comparisons, { scopeId, winnerId: task.id, loserIds }) },
+  });
+}
+
+export function deleteComparisonsById(store: AppStore, comparisonIds: string[], message?: string): void {
+  const ids = new Set(comparisonIds);
+  commitChange(store, {
+    actionName: 'Delete Comparison',
+    message: message ?? `Deleted ${formatCount(ids.size, 'comparison')}`,
+    tables: { comparisons: deleteComparisons(store.getState().comparisons, ({ id }) => ids.has(id)) },
+  });
+}
+
+/** Deletes every comparison of the tasks, including those with finished tasks. */
+export function reassessTasks(store: AppStore, scopeId: string | null, taskIds: string[]): void {
+  const state = store.getState();
+  const tasks = selectTasks(state, taskIds);
+  const ids = new Set(tasks.map((task) => task.id));
+  commitChange(store, {
+    actionName: 'Reassess',
+    message: `Reassessing ${describeTasks(tasks)}`,
+    tables: {
+      comparisons: deleteVisibleComparisons(
+        state,
+        scopeId,
+        ({ winnerId, loserId }) => ids.has(winnerId) || ids.has(loserId),
+      ),
+    },
+  });
+}
+
+export function deleteTaskLosses(store: AppStore, taskId: string): void {
+  const state = store.getState();
+  commitChange(store, {
+    actionName: 'Reassess',
+    message: `Reassessing ${describeTasks(selectTasks(state, [taskId]))}`,
+    tables: { comparisons: deleteVisibleComparisons(state, null, ({ loserId }) => loserId === taskId) },
+  });
+}
+
+export function resetScope(store: AppStore, scopeId: string): void {
+  const state = store.getState();
+  const candidateIds = new Set(selectScopeTasks(state, scopeId).candidates.map((task) => task.id));
+  commitChange(store, {
+    actionName: 'Reset',
+    message: 'Comparisons reset',
+    tables: {
+      comparisons: deleteVisibleComparisons(state, scopeId, ({ loserId }) => candidateIds.has(loserId)),
+    },
+  });
+}
+
+/** Deletes the oldest comparison of each stored cycle. */
+export function removeCycles(store: AppStore): void {
+  const state = store.getState();
+  commitChange(store, {
+    actionName: 'Fix Cycle',
+    message: 'Deleted the oldest conflicting answer',
+    tables: {
+      comparisons: cleanUpComparisons(state.comparisons, getNextVersion(store), selectOpenReviews(state)),
+    },
+  });
+}

@@ -1,0 +1,80 @@
+import isEqual from 'lodash/isEqual';
+
+import { canApplyOperation } from '@/lib/writes';
+import { applyChange } from '@/stores/applyChange';
+import type { AppState, AppStore } from '@/stores/appStore';
+import { buildTables, type RecordTables, upsertRecords } from '@/stores/recordTables';
+import { selectFinishedTasks, selectListsById, selectTasksById } from '@/stores/selectors/tasks';
+import type { TaskOperation } from '@/types/pendingWrite';
+import type { VersionedRecord } from '@/types/versionedRecord';
+
+import { showNotice } from './notices';
+
+type StackName = 'undoStack' | 'redoStack';
+
+/** Ignores the version, which a later step and its undo both increase. A purged record counts as deleted. */
+function hasExpectedContent(actual: VersionedRecord | undefined, expected: VersionedRecord): boolean {
+  if (!actual) return expected.deleted;
+  return isEqual({ ...actual, updatedAt: expected.updatedAt, updatedBy: expected.updatedBy }, expected);
+}
+
+function hasRecordConflict(tables: RecordTables, expectedRecords: RecordTables): boolean {
+  const conflicts = buildTables((name) => {
+    if (expectedRecords[name].length === 0) return [];
+    const recordsById = new Map(tables[name].map((record) => [record.id, record]));
+    return expectedRecords[name].filter(
+      (expected) => !hasExpectedContent(recordsById.get(expected.id), expected),
+    );
+  });
+  return Object.values(conflicts).some((records) => records.length > 0);
+}
+
+function getApplicableOperations(state: AppState, operations: TaskOperation[]): TaskOperation[] {
+  const context = {
+    tasksById: selectTasksById(state),
+    finishedTasks: selectFinishedTasks(state),
+    listsById: selectListsById(state),
+  };
+  return operations.filter((operation) => canApplyOperation(operation, context));
+}
+
+/** Applies the newest entry of `source` as a new change, and pushes its inverse onto `target`. */
+function applyNewestEntry(store: AppStore, source: StackName, target: StackName): void {
+  const state = store.getState();
+  const entry = state[source].at(-1);
+  if (!entry) return;
+
+  const { records, expectedRecords, operations } = entry.inversePayload;
+  const remainingEntries = state[source].slice(0, -1);
+  const applicableOperations = getApplicableOperations(state, operations);
+  const hasOnlyObsoleteOperations = operations.length > 0 && applicableOperations.length === 0;
+  if (hasOnlyObsoleteOperations || hasRecordConflict(state, expectedRecords)) {
+    const verb = source === 'undoStack' ? 'undo' : 'redo';
+    store.setState({ [source]: remainingEntries });
+    showNotice(store, {
+      message: `Can’t ${verb} ${entry.actionName}. It was changed somewhere else.`,
+      tone: 'info',
+    });
+    return;
+  }
+
+  const tables: RecordTables = state;
+  const { nextState, inversePayload } = applyChange(store, {
+    tables: buildTables((name) => upsertRecords(tables[name], records[name])),
+    operations: applicableOperations,
+  });
+  store.setState({
+    ...nextState,
+    [source]: remainingEntries,
+    [target]: [...state[target], { ...entry, inversePayload }],
+    notice: null,
+  });
+}
+
+export function undoChange(store: AppStore): void {
+  applyNewestEntry(store, 'undoStack', 'redoStack');
+}
+
+export function redoChange(store: AppStore): void {
+  applyNewestEntry(store, 'redoStack', 'undoStack');
+}

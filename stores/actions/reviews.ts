@@ -1,0 +1,45 @@
+import { deleteComparisons, isInOpenReview } from '@/lib/ranking';
+import type { AppState, AppStore } from '@/stores/appStore';
+import { commitChange } from '@/stores/commitChange';
+import { closeReview, finishConfirmedReviews } from '@/stores/finishConfirmedReviews';
+import { type RecordTables, upsertRecords } from '@/stores/recordTables';
+import { selectOpenReview, selectOpenReviews } from '@/stores/selectors/scopes';
+import { getNextVersion } from '@/stores/selectors/timestamps';
+
+export function startReview(store: AppStore, scopeId: string): void {
+  const state = store.getState();
+  if (selectOpenReview(state, scopeId)) return;
+
+  const version = getNextVersion(store);
+  const review = { id: scopeId, reviewStartedAt: version.updatedAt, deleted: false, ...version };
+  commitChange(store, {
+    actionName: 'Review',
+    message: 'Review started',
+    tables: { reviews: upsertRecords(state.reviews, [review]) },
+  });
+}
+
+/** Returns the tables that change when the scope's open review and its comparisons are deleted. */
+export function discardReview(state: AppState, scopeId: string): Partial<RecordTables> {
+  const review = selectOpenReview(state, scopeId);
+  if (!review) return {};
+  return {
+    comparisons: deleteComparisons(state.comparisons, (comparison) => isInOpenReview(comparison, [review])),
+    reviews: closeReview(state.reviews, scopeId),
+  };
+}
+
+export function cancelReview(store: AppStore, scopeId: string): void {
+  commitChange(store, {
+    actionName: 'Cancel Review',
+    message: 'Your earlier ranking is back',
+    tables: discardReview(store.getState(), scopeId),
+  });
+}
+
+/** Ends the reviews whose #1 became confirmed without a user action, for example through a refresh. */
+export function settleReviews(store: AppStore): void {
+  const state = store.getState();
+  if (selectOpenReviews(state).length === 0) return;
+  store.setState(finishConfirmedReviews(state, getNextVersion(store)));
+}

@@ -1,0 +1,54 @@
+import { getCalendarDate } from '@/lib/dates/calendarDate';
+import { getDueCalendarDate } from '@/lib/dates/dueDate';
+import { getDayDate } from '@/lib/scopes/days';
+import { getSelectedLists } from '@/lib/scopes/listSelection';
+import { rescheduleMembership, setMemberships } from '@/lib/scopes/memberships';
+import type { AppStore } from '@/stores/appStore';
+import { selectScope } from '@/stores/selectors/scopes';
+import type { DayMembership } from '@/types/dayMembership';
+import type { DueDate, Task } from '@/types/task';
+
+export interface ScheduleOptions {
+  /** True when the due date came from the Later today preset. */
+  isDeferred?: boolean;
+}
+
+/** Returns the day memberships after `tasks` moved to `due`. */
+export function rescheduleMemberships(
+  store: AppStore,
+  tasks: Task[],
+  due: DueDate,
+  { isDeferred }: ScheduleOptions,
+): DayMembership[] {
+  const date = getCalendarDate(store.getNow());
+  const taskIds = new Set(tasks.map((task) => task.id));
+  const memberships = store
+    .getState()
+    .dayMemberships.map((membership) =>
+      taskIds.has(membership.taskId) && !membership.deleted
+        ? rescheduleMembership(membership, due, date)
+        : membership,
+    );
+  if (!isDeferred) return memberships;
+
+  const deferredTasks = tasks.map((task) => ({ ...task, dueAt: due.dueAt }));
+  return setMemberships(
+    memberships,
+    deferredTasks,
+    { scopeKind: 'today', date, removed: false, isDeferred },
+    store.createId,
+  );
+}
+
+/** Returns the day memberships that keep a new task visible on the day it was added to, whatever its list. */
+export function addNewTaskMembership(store: AppStore, task: Task, scopeId: string): DayMembership[] {
+  const state = store.getState();
+  const scope = selectScope(state, scopeId);
+  if (!scope || scope.kind === 'workspace') return state.dayMemberships;
+
+  const date = getDayDate(scope.kind, store.getNow());
+  const isListSelected = getSelectedLists(scope, state.lists).some((list) => list.id === task.listId);
+  if (isListSelected || getDueCalendarDate(task) !== date) return state.dayMemberships;
+  const fields = { scopeKind: scope.kind, date, removed: false, isDeferred: false };
+  return setMemberships(state.dayMemberships, [task], fields, store.createId);
+}

@@ -1,0 +1,42 @@
+import type { Comparison } from '@/types/comparison';
+import type { DayMembership } from '@/types/dayMembership';
+import type { Review } from '@/types/review';
+import type { Scope } from '@/types/scope';
+import type { VersionedRecord } from '@/types/versionedRecord';
+
+interface RecordTypes {
+  comparisons: Comparison;
+  scopes: Scope;
+  dayMemberships: DayMembership;
+  reviews: Review;
+}
+
+type TableName = keyof RecordTypes;
+
+/** The records that undo restores. */
+export type RecordTables = { [Name in TableName]: RecordTypes[Name][] };
+
+/** The fields that mark a record as deleted by the user. */
+export const TOMBSTONE_FIELDS: { [Name in TableName]: Partial<RecordTypes[Name]> } = {
+  comparisons: { deleted: true, deletedReason: 'user' },
+  scopes: { deleted: true },
+  dayMemberships: { deleted: true },
+  reviews: { deleted: true },
+};
+
+export function buildTables(
+  buildTable: <Name extends TableName>(name: Name) => RecordTypes[Name][],
+): RecordTables {
+  return {
+    comparisons: buildTable('comparisons'),
+    scopes: buildTable('scopes'),
+    dayMemberships: buildTable('dayMemberships'),
+    reviews: buildTable('reviews'),
+  };
+}
+
+/** Replaces the records that have the same id, at their index, and appends the others. */
+export function upsertRecords<Item extends VersionedRecord>(table: Item[], records: Item[]): Item[] {
+  if (records.length === 0) return table;
+  return [...new Map([...table, ...records].map((record) => [record.id, record])).values()];
+}

@@ -1,0 +1,74 @@
+import type { TaskOperation } from '@/types/pendingWrite';
+
+import type { AppStore } from './appStore';
+import type { RecordTables } from './recordTables';
+import { getNextVersion } from './selectors/timestamps';
+import type { UndoEntry } from './slices/historySlice';
+
+/** Replaces `oldId` with `newId` in every record, after the reminders store assigned the task another id. */
+export function remapTaskId(store: AppStore, oldId: string, newId: string): void {
+  const version = getNextVersion(store);
+
+  function remapId(taskId: string): string {
+    return taskId === oldId ? newId : taskId;
+  }
+
+  function remapTask<Item extends { id: string }>(task: Item): Item {
+    return task.id === oldId ? { ...task, id: newId } : task;
+  }
+
+  function remapOperation(operation: TaskOperation): TaskOperation {
+    return { ...operation, task: remapTask(operation.task) };
+  }
+
+  function remapTables({ comparisons, dayMemberships, scopes, reviews }: RecordTables): RecordTables {
+    return {
+      scopes,
+      reviews,
+      comparisons: comparisons.map((comparison) =>
+        comparison.winnerId === oldId || comparison.loserId === oldId
+          ? {
+              ...comparison,
+              ...version,
+              winnerId: remapId(comparison.winnerId),
+              loserId: remapId(comparison.loserId),
+            }
+          : comparison,
+      ),
+      dayMemberships: dayMemberships.map((membership) =>
+        membership.taskId === oldId ? { ...membership, ...version, taskId: newId } : membership,
+      ),
+    };
+  }
+
+  function remapEntry(entry: UndoEntry): UndoEntry {
+    const { records, expectedRecords, operations } = entry.inversePayload;
+    return {
+      ...entry,
+      inversePayload: {
+        records: remapTables(records),
+        expectedRecords: remapTables(expectedRecords),
+        operations: operations.map(remapOperation),
+      },
+    };
+  }
+
+  store.setState((state) => {
+    const aliases = [...state.taskIdAliases].map(
+      ([formerId, currentId]) => [formerId, remapId(currentId)] as const,
+    );
+    return {
+      ...remapTables(state),
+      fetchedTasks: state.fetchedTasks.map(remapTask),
+      finishedTasks: state.finishedTasks.map(remapTask),
+      pendingWrites: state.pendingWrites.map((write) => ({
+        ...write,
+        operation: remapOperation(write.operation),
+      })),
+      widgetCompletedTaskIds: state.widgetCompletedTaskIds.map(remapId),
+      undoStack: state.undoStack.map(remapEntry),
+      redoStack: state.redoStack.map(remapEntry),
+      taskIdAliases: new Map(aliases).set(oldId, newId),
+    };
+  });
+}

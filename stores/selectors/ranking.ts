@@ -1,0 +1,30 @@
+import { computeRanking } from '@/lib/ranking';
+import { DEFAULT_PRIORITY_COUNT } from '@/lib/scopes/defaultScopes';
+
+import { createScopeSelector, createSelector } from './createSelector';
+import { selectOpenReview, selectOpenReviews, selectScope, selectScopeTasks } from './scopes';
+
+export const selectRankingInput = createScopeSelector((scopeId) =>
+  createSelector(
+    [
+      (state) => selectScope(state, scopeId),
+      (state) => selectScopeTasks(state, scopeId).candidates,
+      (state) => state.comparisons,
+      (state) => selectOpenReview(state, scopeId),
+      selectOpenReviews,
+    ],
+    (scope, candidates, comparisons, review, openReviews) => ({
+      scopeId,
+      candidates,
+      comparisons,
+      k: scope?.k ?? DEFAULT_PRIORITY_COUNT,
+      choiceCount: scope?.choiceCount,
+      reviewStartedAt: review?.reviewStartedAt ?? null,
+      openReviews,
+    }),
+  ),
+);
+
+export const selectRanking = createScopeSelector((scopeId) =>
+  createSelector([(state) => selectRankingInput(state, scopeId)], (input) => computeRanking(input)),
+);

@@ -1,0 +1,62 @@
+import { countCompletedTasks } from '@/lib/scopes/completedCount';
+import { createEmptyScopeTasks, getScopeTasks } from '@/lib/scopes/scopeTasks';
+import type { AppState } from '@/stores/appStore';
+import type { OpenReview } from '@/types/review';
+import type { Scope } from '@/types/scope';
+
+import { createScopeSelector, createSelector } from './createSelector';
+import { selectFinishedTasks, selectOpenTasks } from './tasks';
+
+export function selectScope(state: AppState, scopeId: string): Scope | undefined {
+  return state.scopes.find((scope) => scope.id === scopeId && !scope.deleted);
+}
+
+/** Returns Today, Tomorrow and then the workspaces in creation order. */
+export const selectScopes = createSelector([(state) => state.scopes], (scopes) =>
+  scopes
+    .filter((scope) => !scope.deleted)
+    .sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1)),
+);
+
+export const selectWorkspaces = createSelector([selectScopes], (scopes) =>
+  scopes.filter((scope) => scope.kind === 'workspace'),
+);
+
+export const selectOpenReviews = createSelector([(state) => state.reviews], (reviews): OpenReview[] =>
+  reviews
+    .filter((review) => !review.deleted)
+    .map(({ id, reviewStartedAt }) => ({ scopeId: id, reviewStartedAt })),
+);
+
+export function selectOpenReview(state: AppState, scopeId: string): OpenReview | undefined {
+  return selectOpenReviews(state).find((review) => review.scopeId === scopeId);
+}
+
+/** An unknown or deleted scope has no tasks. */
+export const selectScopeTasks = createScopeSelector((scopeId) =>
+  createSelector(
+    [
+      (state) => selectScope(state, scopeId),
+      selectOpenTasks,
+      (state) => state.lists,
+      (state) => state.dayMemberships,
+      selectFinishedTasks,
+      (state) => state.now,
+    ],
+    (scope, tasks, lists, dayMemberships, finishedTasks, now) =>
+      scope
+        ? getScopeTasks({ scope, tasks, lists, dayMemberships, finishedTasks, now })
+        : createEmptyScopeTasks(),
+  ),
+);
+
+export function selectCompletedCount(state: AppState, scope: Scope): number {
+  const { lists, dayMemberships, now } = state;
+  return countCompletedTasks({
+    scope,
+    finishedTasks: selectFinishedTasks(state),
+    lists,
+    dayMemberships,
+    now,
+  });
+}

@@ -1,0 +1,53 @@
+import { applyPendingWrites } from '@/lib/writes';
+import type { AppState } from '@/stores/appStore';
+import type { FinishedTask, Task } from '@/types/task';
+
+import { createSelector } from './createSelector';
+
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+export const selectOpenTasks = createSelector(
+  [(state) => state.fetchedTasks, (state) => state.pendingWrites, (state) => state.widgetCompletedTaskIds],
+  (fetchedTasks, pendingWrites, widgetCompletedTaskIds) =>
+    applyPendingWrites(fetchedTasks, pendingWrites).filter(
+      (task) => !widgetCompletedTaskIds.includes(task.id),
+    ),
+);
+
+export const selectTasksById = createSelector([selectOpenTasks], (tasks) => indexById(tasks));
+
+export const selectListsById = createSelector([(state) => state.lists], (lists) => indexById(lists));
+
+/** Returns the open task with `taskId`, which may be a former id. */
+export function selectTask(state: AppState, taskId: string): Task | undefined {
+  return selectTasksById(state).get(state.taskIdAliases.get(taskId) ?? taskId);
+}
+
+/** Returns the tasks of `taskIds` that are still open. */
+export function selectTasks(state: AppState, taskIds: string[]): Task[] {
+  return taskIds.flatMap((taskId) => selectTask(state, taskId) ?? []);
+}
+
+export function selectIsTaskWritable(state: AppState, task: Task): boolean {
+  return selectListsById(state).get(task.listId)?.isWritable ?? false;
+}
+
+/** Returns `finishedTasks` as it will be once the pending writes succeed. */
+export const selectFinishedTasks = createSelector(
+  [(state) => state.finishedTasks, (state) => state.pendingWrites],
+  (finishedTasks, pendingWrites): FinishedTask[] => {
+    const finishedTasksById = indexById(finishedTasks);
+    for (const { operation, createdAt } of pendingWrites) {
+      const { id, listId, dueAt, hasTime } = operation.task;
+      if (operation.kind === 'complete' || operation.kind === 'delete') {
+        const reason = operation.kind === 'complete' ? 'taskCompleted' : 'taskDeleted';
+        finishedTasksById.set(id, { id, listId, dueAt, hasTime, reason, finishedAt: createdAt });
+      } else if (operation.kind !== 'update') {
+        finishedTasksById.delete(id);
+      }
+    }
+    return [...finishedTasksById.values()];
+  },
+);
