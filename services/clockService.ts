@@ -1,0 +1,31 @@
+import type { AppStore } from '@/stores/appStore';
+
+import type { Gateways } from './gateways';
+
+const TICK_INTERVAL_MS = 60_000;
+
+/** Updates `now` at the start of each minute and on foreground, which rolls the day over and ends deferrals. */
+export function createClockService(store: AppStore, { device }: Gateways) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe: (() => void) | undefined;
+
+  function updateNow(): void {
+    const now = store.getNow();
+    clearTimeout(timer);
+    timer = setTimeout(updateNow, TICK_INTERVAL_MS - (now % TICK_INTERVAL_MS));
+    store.setState({ now });
+  }
+
+  return {
+    start(): void {
+      updateNow();
+      unsubscribe = device.subscribeToForeground((isForeground) => {
+        if (isForeground) updateNow();
+      });
+    },
+    stop(): void {
+      clearTimeout(timer);
+      unsubscribe?.();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { FakePushGateway } from '@/dev/FakePushGateway';
+import type { Gateways } from '@/services/gateways';
+
+import { FakeCloudSyncGateway } from './FakeCloudSyncGateway';
+import { FakeDeviceGateway } from './FakeDeviceGateway';
+import { FakeLiveActivityGateway } from './FakeLiveActivityGateway';
+import { FakeRemindersGateway } from './FakeRemindersGateway';
+import { FakeStorageGateway } from './FakeStorageGateway';
+import { FakeWidgetGateway } from './FakeWidgetGateway';
+
+export interface FakeGateways extends Gateways {
+  reminders: FakeRemindersGateway;
+  widget: FakeWidgetGateway;
+  liveActivity: FakeLiveActivityGateway;
+  cloudSync: FakeCloudSyncGateway;
+  push: FakePushGateway;
+  storage: FakeStorageGateway;
+  device: FakeDeviceGateway;
+}
+
+export function createFakeGateways(overrides: Partial<FakeGateways> = {}): FakeGateways {
+  return {
+    reminders: new FakeRemindersGateway(),
+    widget: new FakeWidgetGateway(),
+    liveActivity: new FakeLiveActivityGateway(),
+    cloudSync: new FakeCloudSyncGateway(),
+    push: new FakePushGateway(),
+    storage: new FakeStorageGateway(),
+    device: new FakeDeviceGateway(),
+    ...overrides,
+  };
+}
