@@ -1,0 +1,92 @@
+import { getDeadline } from '@/lib/dates/dueDate';
+import { DAY_MS, HOUR_MS } from '@/lib/dates/duration';
+import type { Comparison } from '@/types/comparison';
+import type { OpenReview } from '@/types/review';
+import type { Task } from '@/types/task';
+
+import { findCycleClosingEdges } from './cycles';
+import { addEdge, buildGraph, getOrAddNode } from './graph';
+import { compareNewestFirst, sortByTieOrder } from './order';
+import { findReachableIds, findShortestPath } from './reachability';
+import type { Ranking } from './types';
+import { getVisibleComparisons } from './visibility';
+
+const DUE_SOON_MS = 48 * HOUR_MS;
+const MAX_LOSS_AGE_MS = 7 * DAY_MS;
+const MAX_WIN_AGE_MS = 14 * DAY_MS;
+
+interface HealthInput {
+  ranking: Ranking;
+  comparisons: readonly Comparison[];
+  openReviews?: readonly OpenReview[];
+  now: number;
+}
+
+export interface Cycle {
+  /** Each task beat the next, and the last beat the first in `oldestComparison`. */
+  taskIds: string[];
+  oldestComparison: Comparison;
+}
+
+export interface BuriedTask {
+  task: Task;
+  newestLossAt: number;
+}
+
+export interface WeakTopTask {
+  task: Task;
+  reason: 'stale' | 'onlyTies';
+  newestWinAt: number;
+}
+
+/** Returns cycles among the stored comparisons. Deleting every `oldestComparison` leaves none. */
+export function findCycles(
+  comparisons: readonly Comparison[],
+  openReviews: readonly OpenReview[] = [],
+): Cycle[] {
+  const edges = getVisibleComparisons({ comparisons, openReviews });
+  const closingEdges = findCycleClosingEdges(edges, buildGraph(edges));
+  if (closingEdges.size === 0) return [];
+
+  const cycles: Cycle[] = [];
+  const newerGraph = buildGraph([]);
+  for (const edge of edges.sort(compareNewestFirst)) {
+    const taskIds = closingEdges.has(edge) ? findShortestPath(newerGraph, edge.loserId, edge.winnerId) : null;
+    if (taskIds) cycles.push({ taskIds, oldestComparison: edge });
+    else addEdge(getOrAddNode(newerGraph, edge.winnerId), getOrAddNode(newerGraph, edge.loserId));
+  }
+  return cycles;
+}
+
+/** Returns the urgent, unranked tasks that only old losses keep below another candidate, soonest due first. */
+export function findBuriedTasks({ ranking, comparisons, openReviews, now }: HealthInput): BuriedTask[] {
+  const edges = getVisibleComparisons({ comparisons, openReviews });
+  const candidateIds = ranking.rankedTasks.concat(ranking.otherTasks).map((task) => task.id);
+  const beatenIds = findReachableIds(edges, candidateIds);
+  const newestLossTimes = new Map<string, number>();
+  for (const { loserId, createdAt } of edges) {
+    newestLossTimes.set(loserId, Math.max(createdAt, newestLossTimes.get(loserId) ?? createdAt));
+  }
+
+  const urgentTasks = ranking.otherTasks.filter(
+    (task) => beatenIds.has(task.id) && (getDeadline(task) ?? Infinity) - now <= DUE_SOON_MS,
+  );
+  return sortByTieOrder(urgentTasks)
+    .map((task) => ({ task, newestLossAt: newestLossTimes.get(task.id) ?? now }))
+    .filter(({ newestLossAt }) => now - newestLossAt > MAX_LOSS_AGE_MS);
+}
+
+/** Returns the confirmed #1 if its wins are old or all ties. A single candidate has nothing to review. */
+export function findWeakTopTask({ ranking, comparisons, openReviews, now }: HealthInput): WeakTopTask | null {
+  const { rankedTasks, otherTasks } = ranking;
+  if (rankedTasks.length === 0 || rankedTasks.length + otherTasks.length === 1) return null;
+
+  const [task] = rankedTasks;
+  const storedWins = comparisons.filter(({ winnerId }) => winnerId === task.id);
+  const wins = getVisibleComparisons({ comparisons: storedWins, openReviews }).sort(compareNewestFirst);
+  if (wins.length === 0) return null;
+
+  const newestWinAt = wins[0].createdAt;
+  if (now - newestWinAt > MAX_WIN_AGE_MS) return { task, reason: 'stale', newestWinAt };
+  return wins.every((win) => win.isTie) ? { task, reason: 'onlyTies', newestWinAt } : null;
+}

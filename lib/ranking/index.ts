@@ -1,0 +1,19 @@
+export {
+  cleanUpComparisons,
+  deleteComparisons,
+  finishReview,
+  markFinishedComparisons,
+  recordComparison,
+  recordComparisons,
+} from './cleanup';
+export { computeRanking, findUndefeatedTasks, MAX_PRIORITY_COUNT } from './computeRanking';
+export { getEffectiveComparisons } from './conflicts';
+export { createComparisonEstimator, estimateComparisonCount } from './estimate';
+export { explainTopTask, findIntermediateTaskIds } from './explanation';
+export type { ExplanationRow } from './explanation';
+export { findBuriedTasks, findCycles, findWeakTopTask } from './health';
+export type { BuriedTask, Cycle, WeakTopTask } from './health';
+export { compareByTieOrder, compareNewestFirst, sortByTieOrder } from './order';
+export { findReachableIds } from './reachability';
+export type { Candidate, Edge, Ranking, RankingInput } from './types';
+export { carriesPath, getVisibleComparisons, isInOpenReview } from './visibility';
