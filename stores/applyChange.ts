@@ -1,4 +1,4 @@
-import { enqueueWrite, invertOperation } from '@/lib/writes';
+import { enqueueWrites, invertOperation } from '@/lib/writes';
 import type { TaskOperation } from '@/types/pendingWrite';
 
 import type { AppState, AppStore } from './appStore';
@@ -24,14 +24,13 @@ interface AppliedChange {
 export function applyChange(store: AppStore, { tables, operations = [], writeIds }: Change): AppliedChange {
   const state = store.getState();
   const version = getNextVersion(store);
-  const pendingWrites = operations.reduce(
-    (writes, operation, index) =>
-      enqueueWrite(writes, {
-        id: writeIds?.[index] ?? store.createId(),
-        operation,
-        createdAt: store.getNow(),
-      }),
+  const pendingWrites = enqueueWrites(
     state.pendingWrites,
+    operations.map((operation, index) => ({
+      id: writeIds?.[index] ?? store.createId(),
+      operation,
+      createdAt: store.getNow(),
+    })),
   );
 
   const previousTables: RecordTables = state;

@@ -1,5 +1,6 @@
 import { getStartOfDate } from '@/lib/dates/calendarDate';
 import { getDeadline, getDueCalendarDate } from '@/lib/dates/dueDate';
+import { HOUR_MS } from '@/lib/dates/duration';
 import type { DayMembership } from '@/types/dayMembership';
 import type { Scope } from '@/types/scope';
 import type { FinishedTask, Task } from '@/types/task';
@@ -7,7 +8,7 @@ import type { FinishedTask, Task } from '@/types/task';
 import { getDayDate } from './days';
 import { isMember } from './memberships';
 
-const REPEATING_TASK_LEAD_TIME_MS = 60 * 60 * 1000;
+const REPEATING_TASK_LEAD_TIME_MS = HOUR_MS;
 
 interface DeferralContext {
   scopeKind: Scope['kind'];

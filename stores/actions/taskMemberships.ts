@@ -6,38 +6,29 @@ import { rescheduleMembership, setMemberships } from '@/lib/scopes/memberships';
 import type { AppStore } from '@/stores/appStore';
 import { selectScope } from '@/stores/selectors/scopes';
 import type { DayMembership } from '@/types/dayMembership';
-import type { DueDate, Task } from '@/types/task';
+import type { Task } from '@/types/task';
 
 export interface ScheduleOptions {
   /** True when the due date came from the Later today preset. */
   isDeferred?: boolean;
 }
 
-/** Returns the day memberships after `tasks` moved to `due`. */
+/** Returns the day memberships that fit `rescheduledTasks`, which hold their new due dates. */
 export function rescheduleMemberships(
   store: AppStore,
-  tasks: Task[],
-  due: DueDate,
+  rescheduledTasks: Task[],
   { isDeferred }: ScheduleOptions,
 ): DayMembership[] {
   const date = getCalendarDate(store.getNow());
-  const taskIds = new Set(tasks.map((task) => task.id));
-  const memberships = store
-    .getState()
-    .dayMemberships.map((membership) =>
-      taskIds.has(membership.taskId) && !membership.deleted
-        ? rescheduleMembership(membership, due, date)
-        : membership,
-    );
+  const tasksById = new Map(rescheduledTasks.map((task) => [task.id, task]));
+  const memberships = store.getState().dayMemberships.map((membership) => {
+    const task = tasksById.get(membership.taskId);
+    return task && !membership.deleted ? rescheduleMembership(membership, task, date) : membership;
+  });
   if (!isDeferred) return memberships;
 
-  const deferredTasks = tasks.map((task) => ({ ...task, dueAt: due.dueAt }));
-  return setMemberships(
-    memberships,
-    deferredTasks,
-    { scopeKind: 'today', date, removed: false, isDeferred },
-    store.createId,
-  );
+  const fields = { scopeKind: 'today', date, removed: false, isDeferred } as const;
+  return setMemberships(memberships, rescheduledTasks, fields, store.createId);
 }
 
 /** Returns the day memberships that keep a new task visible on the day it was added to, whatever its list. */

@@ -1,8 +1,9 @@
+import { applyDueChange, type DueChange } from '@/lib/dates/dueChange';
 import { quoteTitle } from '@/lib/tasks/title';
 import type { AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import { selectListsById, selectTasks } from '@/stores/selectors/tasks';
-import type { DueDate, Task, TaskFields } from '@/types/task';
+import type { Task, TaskFields } from '@/types/task';
 
 import { commitTaskAction } from './commitTaskAction';
 import { updateScope } from './scopes';
@@ -29,7 +30,7 @@ export function createTask(
     tables: {
       scopes: updateScope(store.getState().scopes, scopeId, () => ({ lastAddListId: task.listId })),
       dayMemberships: options.isDeferred
-        ? rescheduleMemberships(store, [task], task, options)
+        ? rescheduleMemberships(store, [task], options)
         : addNewTaskMembership(store, task, scopeId),
     },
   });
@@ -51,7 +52,7 @@ export function editTask(
     tables:
       editedTask.dueAt === task.dueAt
         ? {}
-        : { dayMemberships: rescheduleMemberships(store, [task], editedTask, options) },
+        : { dayMemberships: rescheduleMemberships(store, [editedTask], options) },
   });
 }
 
@@ -88,20 +89,22 @@ export function moveTasks(store: AppStore, taskIds: string[], listId: string): v
 export function rescheduleTasks(
   store: AppStore,
   taskIds: string[],
-  due: DueDate,
+  change: DueChange,
   options: ScheduleOptions = {},
 ): void {
-  const { dueAt, hasTime } = due;
+  const removesDate = change.date === null;
   commitTaskAction(store, {
-    actionName: dueAt === null ? 'Unschedule' : 'Schedule',
+    actionName: removesDate ? 'Unschedule' : 'Schedule',
     tasks: selectTasks(store.getState(), taskIds).filter(
-      (task) => task.dueAt !== dueAt || options.isDeferred,
+      (task) => options.isDeferred || applyDueChange(task, change).dueAt !== task.dueAt,
     ),
-    getSkipReason: (task) =>
-      dueAt === null && task.recurrence !== null ? 'a repeating task needs a due date' : null,
-    buildOperation: (task) => ({ kind: 'update', task, changes: { dueAt, hasTime } }),
+    getSkipReason: (task) => (removesDate && task.recurrence ? 'a repeating task needs a due date' : null),
+    buildOperation: (task) => ({ kind: 'update', task, changes: applyDueChange(task, change) }),
     buildMessage: (taskDescription) =>
-      `${dueAt === null ? 'Removed the date from' : 'Rescheduled'} ${taskDescription}`,
-    buildTables: (tasks) => ({ dayMemberships: rescheduleMemberships(store, tasks, due, options) }),
+      `${removesDate ? 'Removed the date from' : 'Rescheduled'} ${taskDescription}`,
+    buildTables: (tasks) => {
+      const rescheduledTasks = tasks.map((task) => ({ ...task, ...applyDueChange(task, change) }));
+      return { dayMemberships: rescheduleMemberships(store, rescheduledTasks, options) };
+    },
   });
 }

@@ -5,16 +5,16 @@ import type { RecordTables } from './recordTables';
 import { getNextVersion } from './selectors/timestamps';
 import type { UndoEntry } from './slices/historySlice';
 
-/** Replaces `oldId` with `newId` in every record, after the reminders store assigned the task another id. */
-export function remapTaskId(store: AppStore, oldId: string, newId: string): void {
+/** Replaces task ids in every record, after the reminders store assigned the tasks other ids. */
+export function remapTaskIds(store: AppStore, newIdsByOldId: Map<string, string>): void {
   const version = getNextVersion(store);
 
   function remapId(taskId: string): string {
-    return taskId === oldId ? newId : taskId;
+    return newIdsByOldId.get(taskId) ?? taskId;
   }
 
   function remapTask<Item extends { id: string }>(task: Item): Item {
-    return task.id === oldId ? { ...task, id: newId } : task;
+    return newIdsByOldId.has(task.id) ? { ...task, id: remapId(task.id) } : task;
   }
 
   function remapOperation(operation: TaskOperation): TaskOperation {
@@ -26,7 +26,7 @@ export function remapTaskId(store: AppStore, oldId: string, newId: string): void
       scopes,
       reviews,
       comparisons: comparisons.map((comparison) =>
-        comparison.winnerId === oldId || comparison.loserId === oldId
+        newIdsByOldId.has(comparison.winnerId) || newIdsByOldId.has(comparison.loserId)
           ? {
               ...comparison,
               ...version,
@@ -36,7 +36,9 @@ export function remapTaskId(store: AppStore, oldId: string, newId: string): void
           : comparison,
       ),
       dayMemberships: dayMemberships.map((membership) =>
-        membership.taskId === oldId ? { ...membership, ...version, taskId: newId } : membership,
+        newIdsByOldId.has(membership.taskId)
+          ? { ...membership, ...version, taskId: remapId(membership.taskId) }
+          : membership,
       ),
     };
   }
@@ -68,7 +70,7 @@ export function remapTaskId(store: AppStore, oldId: string, newId: string): void
       widgetCompletedTaskIds: state.widgetCompletedTaskIds.map(remapId),
       undoStack: state.undoStack.map(remapEntry),
       redoStack: state.redoStack.map(remapEntry),
-      taskIdAliases: new Map(aliases).set(oldId, newId),
+      taskIdAliases: new Map([...aliases, ...newIdsByOldId]),
     };
   });
 }
