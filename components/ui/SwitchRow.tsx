@@ -1,0 +1,29 @@
+import { Switch } from 'react-native';
+
+import { Row, type RowProps } from './Row';
+import { usePalette } from './usePalette';
+
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'icon' | 'isDisabled'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+  const palette = usePalette();
+
+  return (
+    <Row
+      {...rowProps}
+      value={
+        <Switch
+          aria-label={rowProps.label}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ true: palette.buttonBackground, false: palette.grabberColor }}
+          thumbColor={palette.onAccentColor}
+        />
+      }
+    />
+  );
+}
