@@ -27,3 +27,4 @@ export const pendingWriteSchema = z.object({
 
 export type TaskOperation = z.infer<typeof taskOperationSchema>;
 export type PendingWrite = z.infer<typeof pendingWriteSchema>;
+export type WriteFailure = NonNullable<PendingWrite['failure']>;

@@ -4,6 +4,7 @@ import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 import type { Task, TaskFields } from '@/types/task';
 
 import { findWrittenTask, indexByDestination, isAwaitingTaskId } from './destinations';
+import { toStableArray } from './TaskCache';
 
 function applyChanges(task: Task, changes: Partial<TaskFields>): Task {
   return isMatch(task, changes) ? task : { ...task, ...changes };
@@ -46,9 +47,5 @@ export function applyPendingWrites(tasks: Task[], writes: PendingWrite[]): Task[
     if (task) tasksById.set(task.id, task);
     else tasksById.delete(operation.task.id);
   }
-
-  const openTasks = [...tasksById.values()];
-  const isUnchanged =
-    openTasks.length === tasks.length && tasks.every((task) => tasksById.get(task.id) === task);
-  return isUnchanged ? tasks : openTasks;
+  return toStableArray(tasksById, tasks);
 }

@@ -36,7 +36,3 @@ export function enqueueWrites(writes: PendingWrite[], newWrites: NewWrite[]): Pe
   }
   return [...writesById.values()];
 }
-
-export function enqueueWrite(writes: PendingWrite[], newWrite: NewWrite): PendingWrite[] {
-  return enqueueWrites(writes, [newWrite]);
-}

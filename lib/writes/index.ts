@@ -1,3 +1,3 @@
 export { applyPendingWrites } from './applyPendingWrites';
-export { enqueueWrite, enqueueWrites } from './enqueueWrites';
+export { enqueueWrites } from './enqueueWrites';
 export { canApplyOperation, invertOperation } from './operations';

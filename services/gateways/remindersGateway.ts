@@ -25,6 +25,10 @@ export class RemindersError extends Error {
   }
 }
 
+export function getRemindersErrorCode(error: unknown): RemindersErrorCode {
+  return error instanceof RemindersError ? error.code : 'unavailable';
+}
+
 /**
  * The device's reminders store. Each write returns the saved task, whose id can differ from the one passed.
  * Writes take effect in call order, but responses can arrive in any order. Calls reject with `RemindersError`;

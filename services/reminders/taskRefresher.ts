@@ -1,0 +1,69 @@
+import { applyFetchResult, type FetchResult, getLookupIds } from '@/lib/writes/fetchResult';
+import { getRemindersErrorCode } from '@/services/gateways/remindersGateway';
+import type { AppStore } from '@/stores/appStore';
+
+import type { RemindersClient } from './remindersClient';
+
+/** Copies the permission status, lists and tasks into the store, with at most one fetch in flight. */
+export function createTaskRefresher(store: AppStore, client: RemindersClient) {
+  let activeRefresh: Promise<void> | null = null;
+  let isRefreshRequested = false;
+  let isInvalidated = false;
+
+  function isResponseCurrent(): boolean {
+    return !isInvalidated && !client.isStopped;
+  }
+
+  async function fetchReminders(): Promise<FetchResult> {
+    const lists = await client.runCall((gateway) => gateway.getLists());
+    const openTasks = await client.runCall((gateway) => gateway.getTasks(lists.map((list) => list.id)));
+    const lookupIds = getLookupIds(store.getState(), openTasks);
+    if (lookupIds.length === 0) return { lists, tasks: openTasks };
+    const foundTasks = await client.runCall((gateway) => gateway.getTasksByIds(lookupIds));
+    return { lists, tasks: [...openTasks, ...foundTasks] };
+  }
+
+  async function refreshOnce(): Promise<void> {
+    const permissionStatus = await client.runCall((gateway) => gateway.getPermissionStatus());
+    if (!isResponseCurrent()) return;
+    if (permissionStatus !== 'granted') return store.setState({ permissionStatus, hasRefreshFailed: false });
+    store.setState({ permissionStatus });
+
+    const result = await fetchReminders();
+    if (!isResponseCurrent()) return;
+    store.setState((state) => ({
+      ...applyFetchResult(state, result, store.getNow()),
+      hasFetchedTasks: true,
+      hasRefreshFailed: false,
+    }));
+  }
+
+  function recordFailure(error: unknown): void {
+    if (!isResponseCurrent()) return;
+    if (getRemindersErrorCode(error) === 'permissionDenied') store.setState({ permissionStatus: 'denied' });
+    else store.setState({ hasRefreshFailed: true });
+  }
+
+  async function runRefreshes(): Promise<void> {
+    do {
+      isRefreshRequested = false;
+      isInvalidated = false;
+      await refreshOnce().catch(recordFailure);
+    } while (isRefreshRequested || isInvalidated);
+    activeRefresh = null;
+  }
+
+  /** Resolves after a fetch that started no earlier than this call. A failure sets `hasRefreshFailed`. */
+  function refreshTasks(): Promise<void> {
+    isRefreshRequested = true;
+    activeRefresh ??= runRefreshes();
+    return activeRefresh;
+  }
+
+  /** Discards the response of the fetch in flight, which predates a change in the store, and repeats it. */
+  function invalidateFetch(): void {
+    isInvalidated = true;
+  }
+
+  return { refreshTasks, invalidateFetch };
+}
