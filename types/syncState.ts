@@ -11,8 +11,8 @@ export const syncStateSchema = z.object({
   /** The record ids that a device's key may still hold, for each copy discarded by a restore or account change. */
   discardedCopyRecordIds: z.record(z.string(), z.array(z.string())),
   lastReceivedAt: timestampSchema.nullable(),
-  /** Sync is paused unless this is null. */
-  accountChange: z.enum(['unanswered', 'declined']).nullable(),
+  /** The user's answer to a change of iCloud account. The next sync resets `accepted` to null. */
+  accountChange: z.enum(['unanswered', 'declined', 'accepted']).nullable(),
 });
 
 export type SyncState = z.infer<typeof syncStateSchema>;

@@ -1,0 +1,89 @@
+import debounce from 'lodash/debounce';
+
+import { haveTablesChanged } from '@/lib/sync/syncedTables';
+import type { Gateways } from '@/services/gateways';
+import type { CloudChangeReason } from '@/services/gateways/cloudSyncGateway';
+import type { PersistenceService } from '@/services/persistence/persistenceService';
+import type { AppStore } from '@/stores/appStore';
+
+import { createSyncRunner } from './syncRunner';
+import { acceptAccount, adoptSyncState, updateSyncState } from './syncState';
+
+/** Longer than the pause between two answers, so that a run of answers is compressed and written once. */
+export const SYNC_DELAY_MS = 5_000;
+const MAX_SYNC_DELAY_MS = 60_000;
+
+export function createCloudSyncService(
+  store: AppStore,
+  gateways: Pick<Gateways, 'cloudSync' | 'push' | 'device'>,
+  persistence: Pick<PersistenceService, 'flushState'>,
+) {
+  let isRunning = false;
+  let lastSync = Promise.resolve();
+  let isSyncQueued = false;
+  let unsubscribeFunctions: (() => void)[] = [];
+  const runner = createSyncRunner(store, gateways.cloudSync, () => !isRunning);
+  const scheduleSync = debounce(syncNow, SYNC_DELAY_MS, { maxWait: MAX_SYNC_DELAY_MS });
+
+  function runQueuedSync(): Promise<void> {
+    isSyncQueued = false;
+    return runner.runSync();
+  }
+
+  /** Resolves after a sync that started after the call. Calls made during one sync share the next. */
+  function syncNow(): Promise<void> {
+    scheduleSync.cancel();
+    if (!isSyncQueued) lastSync = lastSync.then(runQueuedSync, runQueuedSync);
+    isSyncQueued = true;
+    return lastSync;
+  }
+
+  /** Resumes sync after an account change, and merges this device's data with the new account's. */
+  function acceptAccountChange(): Promise<void> {
+    acceptAccount(store);
+    return syncNow();
+  }
+
+  /** Keeps sync paused until `acceptAccountChange` is called. */
+  function declineAccountChange(): void {
+    updateSyncState(store, { accountChange: 'declined' });
+  }
+
+  function handleCloudChange(reason: CloudChangeReason): void {
+    if (reason === 'remoteChange') {
+      void syncNow();
+    } else if (reason === 'quotaExceeded') {
+      runner.reportQuotaExceeded();
+    } else {
+      updateSyncState(store, { accountChange: 'unanswered' });
+      // The system reports the change once, so the pause must reach storage before the app can stop.
+      void persistence.flushState();
+    }
+  }
+
+  function start(): void {
+    isRunning = true;
+    adoptSyncState(store);
+    unsubscribeFunctions = [
+      store.subscribe((state, previousState) => {
+        if (haveTablesChanged(state, previousState) || state.reviews !== previousState.reviews)
+          scheduleSync();
+      }),
+      gateways.cloudSync.subscribe(handleCloudChange),
+      // Leaving the foreground syncs too, because timers do not run while the app is suspended.
+      gateways.device.subscribeToForeground(syncNow),
+      gateways.push.onMessage(syncNow),
+    ];
+    // A push only triggers a sync, so a failed registration needs no handling.
+    gateways.push.register().catch(() => {});
+    void syncNow();
+  }
+
+  function stop(): void {
+    isRunning = false;
+    scheduleSync.cancel();
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { start, stop, syncNow, acceptAccountChange, declineAccountChange };
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { createPayload, type Payload } from '@/lib/sync/payload';
+import { dayMembershipSchema } from '@/types/dayMembership';
+import { scopeSchema } from '@/types/scope';
+import { timestampSchema } from '@/types/versionedRecord';
+
+import { comparisonRowsSchema, packComparisons, unpackComparisons } from './comparisonRows';
+import { compressText, decompressText } from './compression';
+
+const PAYLOAD_FORMAT_VERSION = 1;
+const PREFIX = `${PAYLOAD_FORMAT_VERSION}:`;
+
+const bodySchema = z.object({
+  writtenAt: timestampSchema,
+  watermarks: z.record(z.string(), timestampSchema),
+  comparisons: comparisonRowsSchema,
+  scopes: z.array(scopeSchema),
+  dayMemberships: z.array(dayMembershipSchema),
+});
+
+export type PayloadProblem = 'newerFormat' | 'unreadablePayload';
+
+/** Returns `<format version>:<compressed JSON>`. */
+export function encodePayload({ writtenAt, watermarks, tables }: Payload): string {
+  const body: z.infer<typeof bodySchema> = {
+    writtenAt,
+    watermarks,
+    comparisons: packComparisons(tables.comparisons),
+    scopes: tables.scopes,
+    dayMemberships: tables.dayMemberships,
+  };
+  return PREFIX + compressText(JSON.stringify(body));
+}
+
+/** One invalid record makes the whole payload unreadable: if it were skipped, the merge would take it for purged. */
+export function decodePayload(deviceId: string, text: string): Payload | PayloadProblem {
+  if (!text.startsWith(PREFIX)) {
+    const formatVersion = Number(/^(\d+):/.exec(text)?.[1]);
+    return formatVersion > PAYLOAD_FORMAT_VERSION ? 'newerFormat' : 'unreadablePayload';
+  }
+  try {
+    const body = bodySchema.parse(JSON.parse(decompressText(text.slice(PREFIX.length))));
+    const { writtenAt, watermarks, scopes, dayMemberships } = body;
+    const tables = { comparisons: unpackComparisons(body.comparisons), scopes, dayMemberships };
+    return createPayload({ deviceId, writtenAt, watermarks, tables });
+  } catch {
+    return 'unreadablePayload';
+  }
+}

@@ -1,0 +1,77 @@
+import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
+import pickBy from 'lodash/pickBy';
+
+import { isWithheld } from '@/lib/sync/ownPayload';
+import type { AppState, AppStore } from '@/stores/appStore';
+import { selectOpenReviews } from '@/stores/selectors/scopes';
+import type { SyncState } from '@/types/syncState';
+
+import { type CopiesByDeviceId, decodeCopies, getCopyTexts } from './cloudCopies';
+
+/** Leaves the store untouched when no value differs, so that an idle sync saves nothing. */
+export function updateSyncState(store: AppStore, changes: Partial<SyncState>): void {
+  const { syncState } = store.getState();
+  const nextSyncState = { ...syncState, ...changes };
+  if (!isEqual(nextSyncState, syncState)) store.setState({ syncState: nextSyncState });
+}
+
+export function storeCopies(store: AppStore, copies: CopiesByDeviceId): void {
+  const { syncState, deviceId } = store.getState();
+  const hasReceivedChange = [...copies].some(
+    ([id, { text }]) => id !== deviceId && text !== syncState.copies[id],
+  );
+  updateSyncState(store, {
+    copies: getCopyTexts(copies),
+    discardedCopyRecordIds: omitBy(syncState.discardedCopyRecordIds, (_, id) => copies.has(id)),
+    lastReceivedAt: hasReceivedChange ? store.getNow() : syncState.lastReceivedAt,
+  });
+}
+
+/** Discards copies that iCloud may not hold. Their records stay in the tables, and this device relays them. */
+function discardCopies(store: AppStore, isDiscarded: (deviceId: string) => boolean): void {
+  const { copies, discardedCopyRecordIds } = store.getState().syncState;
+  const recordIds = { ...discardedCopyRecordIds };
+  for (const [deviceId, { payload }] of decodeCopies(pickBy(copies, (_, id) => isDiscarded(id)))) {
+    recordIds[deviceId] = [...payload.versionsById.keys()];
+  }
+  updateSyncState(store, {
+    copies: omitBy(copies, (_, id) => isDiscarded(id)),
+    discardedCopyRecordIds: recordIds,
+  });
+}
+
+/** Takes over a state that another device saved, which is the case after a backup is restored. */
+export function adoptSyncState(store: AppStore): void {
+  const state = store.getState();
+  const { deviceId } = state;
+  const formerDeviceId = state.syncState.deviceId ?? deviceId;
+  updateSyncState(store, { deviceId });
+  if (formerDeviceId === deviceId) return;
+
+  // The former device's copy of its own key shows what it queued, not what iCloud received.
+  discardCopies(store, (id) => id === formerDeviceId);
+  const openReviews = selectOpenReviews(state);
+  store.setState({
+    comparisons: state.comparisons.map((comparison) =>
+      isWithheld(comparison, formerDeviceId, openReviews)
+        ? { ...comparison, deviceId, updatedBy: deviceId }
+        : comparison,
+    ),
+  });
+}
+
+export function acceptAccount(store: AppStore): void {
+  discardCopies(store, (id) => id !== store.getState().deviceId);
+  updateSyncState(store, { accountChange: 'accepted' });
+}
+
+/**
+ * Detects an account change that happened while the app was not running: the key that this device wrote has
+ * been replaced by keys that it has never seen.
+ */
+export function isOtherAccount({ syncState, deviceId }: AppState, cloudDeviceIds: string[]): boolean {
+  const { accountChange, copies, discardedCopyRecordIds } = syncState;
+  if (accountChange === 'accepted' || !(deviceId in copies) || cloudDeviceIds.length === 0) return false;
+  return !cloudDeviceIds.some((id) => id in copies || id in discardedCopyRecordIds);
+}
