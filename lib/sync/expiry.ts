@@ -16,7 +16,7 @@ import { listRecords, type SyncedTables } from './syncedTables';
 /** How long the records of a finished task or a past day are kept. */
 export const RETENTION_MS = 30 * DAY_MS;
 /** A tombstone must outlast the older edits that an offline device has not uploaded yet. */
-const TOMBSTONE_RETENTION_MS = 90 * DAY_MS;
+export const TOMBSTONE_RETENTION_MS = 90 * DAY_MS;
 
 export interface ExpiryInput {
   tables: SyncedTables;

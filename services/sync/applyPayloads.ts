@@ -3,43 +3,42 @@ import { mergeTables } from '@/lib/sync/merge';
 import { buildOwnPayload, getOwnTables, renewReleasedComparisons } from '@/lib/sync/ownPayload';
 import { findPayload, type Payload } from '@/lib/sync/payload';
 import { purgeRecords } from '@/lib/sync/purge';
-import { listRecords } from '@/lib/sync/syncedTables';
+import { listRecords, mapTables, type SyncedTables } from '@/lib/sync/syncedTables';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { selectOpenReviews } from '@/stores/selectors/scopes';
 import { selectTasksById } from '@/stores/selectors/tasks';
 import { getNextVersion } from '@/stores/selectors/timestamps';
 
-/** Merges `payloads` into the store, cleans up and purges. Returns the payload for this device's key. */
+/** Merges `payloads` into the store, purges and cleans up. Returns the payload for this device's key. */
 export function applyPayloads(
   store: AppStore,
   payloads: Payload[],
   hasUnreadableKey: boolean,
 ): Payload | undefined {
   const { deviceId } = store.getState();
+  const now = store.getNow();
   const ownPayload = findPayload(payloads, deviceId);
 
-  store.setState((state) => mergeTables({ tables: state, payloads, deviceId, hasUnreadableKey }));
-  store.setState((state) => ({
-    comparisons: cleanUpComparisons(state.comparisons, getNextVersion(store), selectOpenReviews(state)),
-  }));
-  // An unreadable key may hold the older versions that a purge would expose.
-  if (!hasUnreadableKey) store.setState((state) => purgeState(state, payloads, store.getNow()));
-  store.setState((state) => ({
-    comparisons: renewReleasedComparisons(
-      state.comparisons,
-      ownPayload,
-      selectOpenReviews(state),
-      getNextVersion(store),
-    ),
-  }));
+  store.setState((state) => {
+    const tables = mergeTables({ tables: state, payloads, deviceId, hasUnreadableKey });
+    // An unreadable key may hold the older versions that a purge would expose.
+    return hasUnreadableKey ? tables : purgeState(state, tables, payloads, now);
+  });
+  store.setState((state) => {
+    const version = getNextVersion(store);
+    const openReviews = selectOpenReviews(state);
+    const comparisons = cleanUpComparisons(state.comparisons, version, openReviews);
+    return { comparisons: renewReleasedComparisons(comparisons, ownPayload, openReviews, version) };
+  });
 
-  const ownTables = selectOwnTables(store.getState(), payloads);
-  return buildOwnPayload(ownTables, ownPayload, { deviceId, now: store.getNow() });
-}
-
-function selectOwnTables(state: AppState, payloads: Payload[]) {
-  const openReviews = selectOpenReviews(state);
-  return getOwnTables({ tables: state, payloads, deviceId: state.deviceId, openReviews });
+  const state = store.getState();
+  const ownTables = getOwnTables({
+    tables: state,
+    payloads,
+    deviceId,
+    openReviews: selectOpenReviews(state),
+  });
+  return buildOwnPayload(ownTables, ownPayload, { deviceId, now });
 }
 
 function selectUndoableIds({ undoStack, redoStack }: AppState): Set<string> {
@@ -51,18 +50,23 @@ function selectUndoableIds({ undoStack, redoStack }: AppState): Set<string> {
   return new Set(items.map(({ id }) => id));
 }
 
-function purgeState(state: AppState, payloads: Payload[], now: number): Partial<AppState> {
+function purgeState(
+  state: AppState,
+  mergedTables: SyncedTables,
+  payloads: Payload[],
+  now: number,
+): Partial<AppState> {
+  const input = { tables: mergedTables, payloads, openReviews: selectOpenReviews(state) };
   const { tables, reviews, finishedTasks } = purgeRecords({
-    tables: state,
-    ownTables: selectOwnTables(state, payloads),
+    ...input,
+    ownTables: getOwnTables({ ...input, deviceId: state.deviceId }),
     reviews: state.reviews,
     finishedTasks: state.finishedTasks,
-    openReviews: selectOpenReviews(state),
     openTasksById: selectTasksById(state),
-    payloads,
     discardedCopyRecordIds: new Set(Object.values(state.syncState.discardedCopyRecordIds).flat()),
     undoableIds: selectUndoableIds(state),
     now,
   });
-  return { ...tables, reviews, finishedTasks };
+  // While uploads fail, each merge restores the purged records and each purge removes them. That is no change.
+  return { ...mapTables(state, (name) => tables[name]), reviews, finishedTasks };
 }

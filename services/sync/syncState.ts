@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import pickBy from 'lodash/pickBy';
 
+import { TOMBSTONE_RETENTION_MS } from '@/lib/sync/expiry';
 import { isWithheld } from '@/lib/sync/ownPayload';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { selectOpenReviews } from '@/stores/selectors/scopes';
@@ -43,19 +44,26 @@ function discardCopies(store: AppStore, isDiscarded: (deviceId: string) => boole
 
 /** Takes over a state that another device saved, which is the case after a backup is restored. */
 export function adoptSyncState(store: AppStore): void {
-  const state = store.getState();
-  const { deviceId } = state;
-  const formerDeviceId = state.syncState.deviceId ?? deviceId;
+  const { deviceId, syncState } = store.getState();
+  const formerDeviceId = syncState.deviceId ?? deviceId;
   updateSyncState(store, { deviceId });
   if (formerDeviceId === deviceId) return;
 
   // The former device's copy of its own key shows what it queued, not what iCloud received.
   discardCopies(store, (id) => id === formerDeviceId);
+  adoptReviewAnswers(store, formerDeviceId);
+}
+
+/** No key holds the answers of an open review, so the merge keeps them only as this device's own records. */
+function adoptReviewAnswers(store: AppStore, formerDeviceId: string): void {
+  const state = store.getState();
   const openReviews = selectOpenReviews(state);
+  // An older answer may have been deleted since the backup, and its tombstone purged.
+  const minUpdatedAt = store.getNow() - TOMBSTONE_RETENTION_MS;
   store.setState({
     comparisons: state.comparisons.map((comparison) =>
-      isWithheld(comparison, formerDeviceId, openReviews)
-        ? { ...comparison, deviceId, updatedBy: deviceId }
+      isWithheld(comparison, formerDeviceId, openReviews) && comparison.updatedAt > minUpdatedAt
+        ? { ...comparison, deviceId: state.deviceId, updatedBy: state.deviceId }
         : comparison,
     ),
   });
