@@ -1,7 +1,6 @@
 import { eliminateNodes, startElimination } from './elimination';
-import type { NodePredicate } from './elimination';
-import type { GraphNode } from './graph';
-import { findLeadingNode, selectChoices } from './nextChoices';
+import type { GraphNode, NodePredicate } from './graph';
+import { selectChoices } from './nextChoices';
 import { sortByTieOrder } from './order';
 import type { Candidate, CandidateInput, Ranking, RankingInput } from './types';
 import { buildAcyclicGraph } from './visibility';
@@ -45,7 +44,7 @@ function sortRemainingNodes(
   const remainingLossCounts = lossCounts.slice();
   const sortedNodes: GraphNode[] = [];
   const queue = undefeatedNodes.slice().sort((left, right) => right.index - left.index);
-  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
+  for (let node = queue.pop(); node; node = queue.pop()) {
     sortedNodes.push(node);
     for (const loser of eliminateNodes([node], remainingLossCounts, isCandidate)) enqueueNode(queue, loser);
   }
@@ -73,8 +72,14 @@ export function computeRanking<T extends Candidate>(input: RankingInput<T>): Ran
 
   const isTopSlot = rankedTasks.length === 0;
   const maxChainPosition = isTopSlot ? 1 : Math.min(k - rankedTasks.length, otherTasks.length - 1);
-  const slot = { undefeatedNodes, lossCounts, isCandidate, maxChainPosition };
-  const { choiceNodes, chainPosition } = selectChoices(slot, choiceCount);
+  const slot = {
+    undefeatedNodes,
+    lossCounts,
+    isCandidate,
+    unrankedCount: otherTasks.length,
+    maxChainPosition,
+  };
+  const { choiceNodes, chainPosition, leadingNode } = selectChoices(slot, choiceCount);
   const undefeatedCount = undefeatedNodes.length;
   const bisectionCount = Math.floor(Math.log2(undefeatedCount === 2 ? chainPosition : maxChainPosition));
   return {
@@ -83,7 +88,7 @@ export function computeRanking<T extends Candidate>(input: RankingInput<T>): Ran
     nextChoices: sortByTieOrder(choiceNodes.map(getTask)),
     remainingComparisonCount: undefeatedCount - 1 + bisectionCount,
     undefeatedCount,
-    leadingTaskId: isTopSlot ? (findLeadingNode(slot)?.taskId ?? null) : null,
+    leadingTaskId: isTopSlot && leadingNode ? leadingNode.taskId : null,
   };
 }
 

@@ -1,70 +1,80 @@
 import { eliminateNodes, startElimination } from './elimination';
-import { addEdge, buildGraph, getOrAddNode } from './graph';
-import type { ComparisonGraph, Direction, GraphNode } from './graph';
+import type { ComparisonGraph, GraphEdge, GraphNode } from './graph';
 import { compareNewestFirst } from './order';
-import type { Edge } from './types';
+
+/** A node of the graph of accepted edges, in one direction. `pivotMask` has a bit per pivot that reaches it. */
+interface MaskNode {
+  pivotMask: bigint;
+  successors: MaskNode[];
+}
 
 /** With no candidates, elimination stops only at a cycle. */
 const matchNoNode = () => false;
 
 /**
- * Returns task ids such that every cycle contains at least one of them. Taking the winners of the newest edges
+ * Returns nodes such that every cycle contains at least one of them. Taking the winners of the newest edges
  * yields at most one pivot per edge added since the graph was last acyclic.
  */
-function findPivotIds(graph: ComparisonGraph, lossCounts: number[], edgesNewestFirst: Edge[]): string[] {
-  const pivotIds: string[] = [];
-  for (const { winnerId } of edgesNewestFirst) {
-    const winner = getOrAddNode(graph, winnerId);
+function findPivots(edgesNewestFirst: GraphEdge[], lossCounts: number[]): GraphNode[] {
+  const pivots: GraphNode[] = [];
+  for (const { winner } of edgesNewestFirst) {
     if (lossCounts[winner.index] <= 0) continue;
-    pivotIds.push(winnerId);
+    pivots.push(winner);
     lossCounts[winner.index] = 0;
     eliminateNodes([winner], lossCounts, matchNoNode);
   }
-  return pivotIds;
+  return pivots;
 }
 
-/** Sets the bits of `mask` for `source` and every node reachable from it toward `direction`. */
-function propagateMask(masks: bigint[], mask: bigint, source: GraphNode, direction: Direction): void {
-  if (mask === 0n) return;
-  const stack = [source];
-  for (let node = stack.pop(); node !== undefined; node = stack.pop()) {
-    const combinedMask = masks[node.index] | mask;
-    if (combinedMask === masks[node.index]) continue;
-    masks[node.index] = combinedMask;
-    for (const neighbor of node[direction]) stack.push(neighbor);
+function createMaskNodes(graph: ComparisonGraph, pivots: GraphNode[]): MaskNode[] {
+  const maskNodes = graph.nodes.map((): MaskNode => ({ pivotMask: 0n, successors: [] }));
+  pivots.forEach((pivot, bitIndex) => {
+    maskNodes[pivot.index].pivotMask = 1n << BigInt(bitIndex);
+  });
+  return maskNodes;
+}
+
+/** Adds an edge, and sets the bits of `source` on every node that `target` reaches. */
+function connectMaskNodes(source: MaskNode, target: MaskNode): void {
+  source.successors.push(target);
+  if (!source.pivotMask) return;
+  const stack = [target];
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    const pivotMask = node.pivotMask | source.pivotMask;
+    if (pivotMask === node.pivotMask) continue;
+    node.pivotMask = pivotMask;
+    for (const successor of node.successors) stack.push(successor);
   }
 }
 
 /**
- * Adds `edges` to an empty graph, newest first, and returns those that it skips because they would close a
- * cycle. `graph` is the graph of all `edges`; when it is acyclic, this takes one linear pass.
+ * Accepts the edges newest first, and returns those that it skips because they would close a cycle. An acyclic
+ * `graph` takes one linear pass.
  *
- * An edge closes a cycle exactly when its loser reaches a pivot that reaches its winner. Each node keeps the
- * pivots above and below it as two bit masks, so that test needs no search.
+ * An edge closes a cycle exactly when its loser reaches a pivot that reaches its winner. Each node tracks the
+ * pivots above and below it in two bit masks, so that test needs no search.
  */
-export function findCycleClosingEdges<E extends Edge>(edges: readonly E[], graph: ComparisonGraph): Set<E> {
-  const skippedEdges = new Set<E>();
+export function findCycleClosingEdges(graph: ComparisonGraph): GraphEdge[] {
   const { lossCounts } = startElimination(graph, matchNoNode);
-  if (lossCounts.every((lossCount) => lossCount === 0)) return skippedEdges;
+  if (lossCounts.every((lossCount) => lossCount === 0)) return [];
 
-  const remainingEdges = edges
-    .filter((edge) => lossCounts[getOrAddNode(graph, edge.winnerId).index] > 0)
-    .sort(compareNewestFirst);
-  const pivotIds = findPivotIds(graph, lossCounts, remainingEdges);
-  const acyclicGraph = buildGraph([], pivotIds);
-  const pivotsAbove = graph.nodes.map((_, index) => (index < pivotIds.length ? 1n << BigInt(index) : 0n));
-  const pivotsBelow = pivotsAbove.slice();
+  const remainingEdges = graph.edges
+    .filter((edge) => lossCounts[edge.winner.index] > 0)
+    .sort((left, right) => compareNewestFirst(left.comparison, right.comparison));
+  const pivots = findPivots(remainingEdges, lossCounts);
+  const forwardNodes = createMaskNodes(graph, pivots);
+  const backwardNodes = createMaskNodes(graph, pivots);
 
+  const skippedEdges: GraphEdge[] = [];
   for (const edge of remainingEdges) {
-    const winner = getOrAddNode(acyclicGraph, edge.winnerId);
-    const loser = getOrAddNode(acyclicGraph, edge.loserId);
-    if ((pivotsAbove[winner.index] & pivotsBelow[loser.index]) !== 0n) {
-      skippedEdges.add(edge);
-      continue;
+    const winnerIndex = edge.winner.index;
+    const loserIndex = edge.loser.index;
+    if (forwardNodes[winnerIndex].pivotMask & backwardNodes[loserIndex].pivotMask) {
+      skippedEdges.push(edge);
+    } else {
+      connectMaskNodes(forwardNodes[winnerIndex], forwardNodes[loserIndex]);
+      connectMaskNodes(backwardNodes[loserIndex], backwardNodes[winnerIndex]);
     }
-    addEdge(winner, loser);
-    propagateMask(pivotsAbove, pivotsAbove[winner.index], loser, 'losers');
-    propagateMask(pivotsBelow, pivotsBelow[loser.index], winner, 'winners');
   }
   return skippedEdges;
 }

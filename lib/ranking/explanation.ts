@@ -3,9 +3,8 @@ import type { Task } from '@/types/task';
 
 import { getEffectiveComparisons } from './conflicts';
 import { buildGraph, getOrAddNode } from './graph';
-import type { GraphNode } from './graph';
 import { compareNewestFirst } from './order';
-import { findShortestPath } from './reachability';
+import { findShortestPath, visitDescendants } from './reachability';
 import type { CandidateInput, ComparisonInput } from './types';
 import { buildAcyclicGraph } from './visibility';
 
@@ -20,19 +19,6 @@ export interface ExplanationRow {
   additionalCount: number;
 }
 
-/** Returns `source` and the unvisited nodes below it, nearest first, and adds them to `visitedNodes`. */
-function visitNodes(source: GraphNode, visitedNodes: Set<GraphNode>): GraphNode[] {
-  const queue = [source];
-  for (let index = 0; index < queue.length; index += 1) {
-    for (const loser of queue[index].losers) {
-      if (visitedNodes.has(loser)) continue;
-      visitedNodes.add(loser);
-      queue.push(loser);
-    }
-  }
-  return queue;
-}
-
 /**
  * Returns the direct wins of `topTaskId` that account for a candidate, newest first. Each beaten candidate is
  * counted once: in its own row if it has one, otherwise in the first row that reaches it.
@@ -41,11 +27,13 @@ export function explainTopTask(input: CandidateInput<Task, Comparison>, topTaskI
   const comparisons = getEffectiveComparisons(input).sort(compareNewestFirst);
   const graph = buildGraph(comparisons);
   const candidatesById = new Map(input.candidates.map((task) => [task.id, task]));
-  const visitedNodes = new Set(getOrAddNode(graph, topTaskId).losers);
+  const wins = comparisons.filter(({ winnerId }) => winnerId === topTaskId);
+  const visitedNodes = new Set(wins.map(({ loserId }) => getOrAddNode(graph, loserId)));
 
   const rows: ExplanationRow[] = [];
-  for (const comparison of comparisons.filter(({ winnerId }) => winnerId === topTaskId)) {
-    const beatenNodes = visitNodes(getOrAddNode(graph, comparison.loserId), visitedNodes);
+  for (const comparison of wins) {
+    const loser = getOrAddNode(graph, comparison.loserId);
+    const beatenNodes = [loser, ...visitDescendants([loser], visitedNodes)];
     const beatenTasks = beatenNodes.flatMap((node) => candidatesById.get(node.taskId) ?? []);
     if (beatenTasks.length === 0) continue;
     rows.push({
@@ -67,5 +55,7 @@ export function findIntermediateTaskIds(
   winnerId: string,
   loserId: string,
 ): string[] | null {
-  return findShortestPath(buildAcyclicGraph(input), winnerId, loserId)?.slice(1, -1) ?? null;
+  const graph = buildAcyclicGraph(input);
+  const path = findShortestPath(getOrAddNode(graph, winnerId), getOrAddNode(graph, loserId));
+  return path.length === 0 ? null : path.slice(1, -1);
 }

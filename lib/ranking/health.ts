@@ -5,7 +5,8 @@ import type { OpenReview } from '@/types/review';
 import type { Task } from '@/types/task';
 
 import { findCycleClosingEdges } from './cycles';
-import { addEdge, buildGraph, getOrAddNode } from './graph';
+import { buildGraph } from './graph';
+import type { GraphEdge } from './graph';
 import { compareNewestFirst, sortByTieOrder } from './order';
 import { findReachableIds, findShortestPath } from './reachability';
 import type { Ranking } from './types';
@@ -44,18 +45,15 @@ export function findCycles(
   comparisons: readonly Comparison[],
   openReviews: readonly OpenReview[] = [],
 ): Cycle[] {
-  const edges = getVisibleComparisons({ comparisons, openReviews });
-  const closingEdges = findCycleClosingEdges(edges, buildGraph(edges));
-  if (closingEdges.size === 0) return [];
-
-  const cycles: Cycle[] = [];
-  const newerGraph = buildGraph([]);
-  for (const edge of edges.sort(compareNewestFirst)) {
-    const taskIds = closingEdges.has(edge) ? findShortestPath(newerGraph, edge.loserId, edge.winnerId) : null;
-    if (taskIds) cycles.push({ taskIds, oldestComparison: edge });
-    else addEdge(getOrAddNode(newerGraph, edge.winnerId), getOrAddNode(newerGraph, edge.loserId));
-  }
-  return cycles;
+  const visibleComparisons = getVisibleComparisons({ comparisons, openReviews });
+  const graph = buildGraph(visibleComparisons);
+  return findCycleClosingEdges(graph).map((oldestEdge) => {
+    const isNewer = (edge: GraphEdge) => compareNewestFirst(edge.comparison, oldestEdge.comparison) < 0;
+    return {
+      taskIds: findShortestPath(oldestEdge.loser, oldestEdge.winner, isNewer),
+      oldestComparison: visibleComparisons[graph.edges.indexOf(oldestEdge)],
+    };
+  });
 }
 
 /** Returns the urgent, unranked tasks that only old losses keep below another candidate, soonest due first. */

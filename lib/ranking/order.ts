@@ -2,40 +2,48 @@ import { getDeadline } from '@/lib/dates/dueDate';
 
 import type { Candidate, Edge } from './types';
 
-interface TieKey<T extends Candidate> {
-  task: T;
+interface TieKey {
+  task: Candidate;
   deadline: number;
 }
 
 /** Strings compare by UTF-16 code unit, because collation differs between JavaScript engines and locales. */
-function compareValues<Value extends string | number>(left: Value, right: Value): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
+function compareStrings(left: string, right: string): number {
+  if (left < right) return -1;
+  return left === right ? 0 : 1;
 }
 
-function getTieKey<T extends Candidate>(task: T): TieKey<T> {
-  return { task, deadline: getDeadline(task) ?? Infinity };
+function getSortableDeadline(task: Candidate): number {
+  return getDeadline(task) ?? Infinity;
 }
 
-function compareTieKeys(left: TieKey<Candidate>, right: TieKey<Candidate>): number {
+function compareTieKeys(left: TieKey, right: TieKey): number {
   if (left.deadline !== right.deadline) return left.deadline < right.deadline ? -1 : 1;
-  return compareValues(left.task.title, right.task.title) || compareValues(left.task.id, right.task.id);
+  return compareStrings(left.task.title, right.task.title) || compareStrings(left.task.id, right.task.id);
 }
 
 /** Orders by due date (none last), then title, then id. */
 export function compareByTieOrder(left: Candidate, right: Candidate): number {
-  return compareTieKeys(getTieKey(left), getTieKey(right));
+  return compareTieKeys(
+    { task: left, deadline: getSortableDeadline(left) },
+    { task: right, deadline: getSortableDeadline(right) },
+  );
 }
 
-/** Equals sorting a copy with `compareByTieOrder`, but parses each due date once. */
+/** Returns a copy in tie order. Each distinct due date is parsed once, as parsing costs more than sorting. */
 export function sortByTieOrder<T extends Candidate>(tasks: readonly T[]): T[] {
+  const deadlinesByDueAt = new Map<string | null, number>();
   return tasks
-    .map(getTieKey)
+    .map((task) => {
+      const deadline = deadlinesByDueAt.get(task.dueAt) ?? getSortableDeadline(task);
+      deadlinesByDueAt.set(task.dueAt, deadline);
+      return { task, deadline };
+    })
     .sort(compareTieKeys)
-    .map((key) => key.task);
+    .map(({ task }) => task);
 }
 
 /** Orders by (`createdAt`, `id`), descending. */
 export function compareNewestFirst(left: Edge, right: Edge): number {
-  return right.createdAt - left.createdAt || compareValues(right.id, left.id);
+  return right.createdAt - left.createdAt || compareStrings(right.id, left.id);
 }

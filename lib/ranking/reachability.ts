@@ -1,39 +1,53 @@
 import { buildGraph, getOrAddNode } from './graph';
-import type { ComparisonGraph, Direction, GraphNode } from './graph';
+import type { GraphEdge, GraphNode } from './graph';
 import type { Edge } from './types';
+
+/** Returns the nodes below `sources` that are not in `visitedNodes`, nearest first, and adds them to it. */
+export function visitDescendants(sources: GraphNode[], visitedNodes = new Set<GraphNode>()): GraphNode[] {
+  const queue = sources.slice();
+  for (let index = 0; index < queue.length; index += 1) {
+    for (let win = queue[index].firstWin; win; win = win.nextWin) {
+      if (visitedNodes.has(win.loser)) continue;
+      visitedNodes.add(win.loser);
+      queue.push(win.loser);
+    }
+  }
+  return queue.slice(sources.length);
+}
+
+function reverseEdge(edge: Edge): Edge {
+  return { id: edge.id, createdAt: edge.createdAt, winnerId: edge.loserId, loserId: edge.winnerId };
+}
 
 /** Returns the ids reachable from `sourceIds` by one or more of `edges`, followed toward `direction`. */
 export function findReachableIds(
   edges: readonly Edge[],
   sourceIds: Iterable<string>,
-  direction: Direction = 'losers',
+  direction: 'losers' | 'winners' = 'losers',
 ): Set<string> {
-  const graph = buildGraph(edges);
-  const reachedNodes = new Set([...sourceIds].flatMap((taskId) => getOrAddNode(graph, taskId)[direction]));
-  // Iterating a Set also visits the entries added during the loop.
-  for (const node of reachedNodes) {
-    for (const neighbor of node[direction]) reachedNodes.add(neighbor);
-  }
-  return new Set([...reachedNodes].map((node) => node.taskId));
+  const graph = buildGraph(direction === 'losers' ? edges : edges.map(reverseEdge));
+  const sources = Array.from(sourceIds, (taskId) => getOrAddNode(graph, taskId));
+  return new Set(visitDescendants(sources).map((node) => node.taskId));
 }
 
-/** Returns the task ids on a shortest path from `sourceId` to `targetId`, both included, or null. */
+/** Returns the task ids on a shortest path of usable edges, ends included. Empty when there is no path. */
 export function findShortestPath(
-  graph: ComparisonGraph,
-  sourceId: string,
-  targetId: string,
-): string[] | null {
-  // The search runs backward, so each visited node maps to its successor on the path.
-  const successors = new Map<GraphNode, GraphNode | undefined>([[getOrAddNode(graph, targetId), undefined]]);
-  for (const node of successors.keys()) {
-    if (node.taskId === sourceId) {
-      const path = [sourceId];
-      for (let next = successors.get(node); next; next = successors.get(next)) path.push(next.taskId);
-      return path;
-    }
-    for (const winner of node.winners) {
-      if (!successors.has(winner)) successors.set(winner, node);
+  source: GraphNode,
+  target: GraphNode,
+  isUsable: (edge: GraphEdge) => boolean = () => true,
+): string[] {
+  const predecessors = new Map<GraphNode, GraphNode | undefined>([[source, undefined]]);
+  const queue = [source];
+  for (let index = 0; !predecessors.has(target); index += 1) {
+    if (index === queue.length) return [];
+    for (let win = queue[index].firstWin; win; win = win.nextWin) {
+      if (predecessors.has(win.loser) || !isUsable(win)) continue;
+      predecessors.set(win.loser, win.winner);
+      queue.push(win.loser);
     }
   }
-  return null;
+
+  const taskIds = [target.taskId];
+  for (let node = predecessors.get(target); node; node = predecessors.get(node)) taskIds.push(node.taskId);
+  return taskIds.reverse();
 }

@@ -35,10 +35,10 @@ export function getVisibleComparisons<E extends Edge>(input: ComparisonInput<E>)
 
 /** Returns the graph of the visible comparisons, without those that would close a cycle. */
 export function buildAcyclicGraph(input: ComparisonInput, firstTaskIds: string[] = []): ComparisonGraph {
-  const edges = getVisibleComparisons(input);
-  const graph = buildGraph(edges, firstTaskIds);
-  const skippedEdges = findCycleClosingEdges(edges, graph);
-  if (skippedEdges.size === 0) return graph;
-  const acyclicEdges = edges.filter((edge) => !skippedEdges.has(edge));
-  return buildGraph(acyclicEdges, firstTaskIds);
+  const comparisons = getVisibleComparisons(input);
+  const graph = buildGraph(comparisons, firstTaskIds);
+  const skippedComparisons = new Set(findCycleClosingEdges(graph).map((edge) => edge.comparison));
+  if (skippedComparisons.size === 0) return graph;
+  const acyclicComparisons = comparisons.filter((comparison) => !skippedComparisons.has(comparison));
+  return buildGraph(acyclicComparisons, firstTaskIds);
 }
