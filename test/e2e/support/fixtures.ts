@@ -1,0 +1,18 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+
+/** Adds the `app` fixture, which fails the test when the page throws or logs an error. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page, context }, runTest) => {
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') pageErrors.push(message.text());
+    });
+
+    await runTest(new AppDriver(page, await context.newCDPSession(page)));
+
+    expect(pageErrors).toEqual([]);
+  },
+});
