@@ -14,6 +14,8 @@ export interface CompareAction extends ActionHeader {
     loserId: string;
     /** Exceeds every timestamp that the widget knew, so that a clock set back cannot make the answer lose. */
     minCreatedAt: number;
+    /** Identifies the scope's open review when this answer confirms its #1, and so ends it. */
+    endedReviewStartedAt: number | null;
   };
 }
 

@@ -6,7 +6,7 @@
  * @param actionFilesJson A JSON array that holds the text of each action file, in any order.
  * @param now Epoch milliseconds.
  */
-type BuildTimelineJson = (snapshotJson: string, actionFilesJson: string, now: number) => string;
+export type BuildTimelineJson = (snapshotJson: string, actionFilesJson: string, now: number) => string;
 
 /** The global `ForemostWidgets` that the bundled script defines in JavaScriptCore. */
 export interface WidgetScript {

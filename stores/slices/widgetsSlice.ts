@@ -1,9 +1,16 @@
 import type { FocusSession } from '@/types/focusSession';
+import type { CompleteAction } from '@/types/widgetAction';
 
 export interface WidgetsSlice {
   focusSession: FocusSession | null;
-  /** Tasks completed in a widget whose undo interval has not elapsed. The app hides them. */
+  /** Widget completions that are not applied yet, because a second tap can still undo them. */
+  undoableWidgetCompletions: CompleteAction[];
+  /** The tasks of `undoableWidgetCompletions`. The app hides them. */
   widgetCompletedTaskIds: string[];
 }
 
-export const initialWidgetsSlice: WidgetsSlice = { focusSession: null, widgetCompletedTaskIds: [] };
+export const initialWidgetsSlice: WidgetsSlice = {
+  focusSession: null,
+  undoableWidgetCompletions: [],
+  widgetCompletedTaskIds: [],
+};

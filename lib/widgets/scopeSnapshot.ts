@@ -1,0 +1,70 @@
+import { getCalendarDate, getStartOfDate } from '@/lib/dates/calendarDate';
+import type { Task } from '@/types/task';
+import type { ScopeRecords, ScopeSnapshot } from '@/types/widgetSnapshot';
+
+import { OPEN_APP_MESSAGE } from './messages';
+import { packComparisons, packTask } from './packing';
+import { buildScopeContent, buildScopeMessageContent } from './scopeContent';
+import { type ScopeSource, summarizeScope } from './scopeSummary';
+import { findPathComparisons } from './snapshotComparisons';
+import { SNAPSHOT_VERSION } from './snapshotFile';
+import type { SnapshotTasks } from './snapshotTasks';
+
+const MAX_SHARED_COMPARISON_COUNT = 1_000;
+const MAX_COMPARISON_COUNT = 2_000;
+
+interface ScopeSnapshotInput {
+  /** Its comparisons come from `findRelevantComparisons`. */
+  source: ScopeSource;
+  snapshotTasks: SnapshotTasks;
+  newestTimestamp: number;
+  appliedActionIds: string[];
+  now: number;
+}
+
+/** Returns the part of `source` that concerns `tasks`. */
+function narrowSource(source: ScopeSource, tasks: Task[], now: number): ScopeSource {
+  const taskIds = new Set(tasks.map((task) => task.id));
+  const midnight = getStartOfDate(getCalendarDate(now));
+  // An answer in another scope's widget can link that scope's comparisons into a path between two of `tasks`,
+  // so those comparisons are kept as long as they fit.
+  const canShareComparisons = source.comparisons.length <= MAX_SHARED_COMPARISON_COUNT;
+  return {
+    ...source,
+    tasks,
+    dayMemberships: source.dayMemberships.filter(({ deleted, taskId }) => !deleted && taskIds.has(taskId)),
+    finishedTasks: source.finishedTasks.filter(
+      ({ id, finishedAt }) => taskIds.has(id) || finishedAt >= midnight,
+    ),
+    comparisons: canShareComparisons ? source.comparisons : findPathComparisons(source.comparisons, tasks),
+  };
+}
+
+function packRecords(source: ScopeSource): ScopeRecords {
+  const { tasks, dayMemberships, finishedTasks, comparisons, openReviews } = source;
+  return {
+    tasks: tasks.map(packTask),
+    dayMemberships,
+    finishedTasks,
+    comparisons: packComparisons(comparisons, openReviews),
+    openReviews,
+  };
+}
+
+export function buildScopeSnapshot(input: ScopeSnapshotInput): ScopeSnapshot {
+  const { newestTimestamp, appliedActionIds, now } = input;
+  const { tasks, expiresAt } = input.snapshotTasks;
+  const source = tasks ? narrowSource(input.source, tasks, now) : input.source;
+  const records = tasks && source.comparisons.length <= MAX_COMPARISON_COUNT ? packRecords(source) : null;
+
+  const { scope, lists } = source;
+  const { summary } = summarizeScope(source, now);
+  const context = { scope, lists, now, newestTimestamp, checkedTaskIds: [], unsyncedCount: 0 };
+  return {
+    version: SNAPSHOT_VERSION,
+    appliedActionIds,
+    currentContent: buildScopeContent(summary, context),
+    openAppContent: buildScopeMessageContent(OPEN_APP_MESSAGE, scope),
+    data: { scope, lists, newestTimestamp, expiresAt, publishedSummary: summary, records },
+  };
+}
