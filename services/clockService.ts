@@ -1,8 +1,7 @@
+import { MINUTE_MS } from '@/lib/dates/duration';
 import type { AppStore } from '@/stores/appStore';
 
 import type { Gateways } from './gateways';
-
-const TICK_INTERVAL_MS = 60_000;
 
 /** Updates `now` at the start of each minute and on foreground, which rolls the day over and ends deferrals. */
 export function createClockService(store: AppStore, { device }: Gateways) {
@@ -12,7 +11,7 @@ export function createClockService(store: AppStore, { device }: Gateways) {
   function updateNow(): void {
     const now = store.getNow();
     clearTimeout(timer);
-    timer = setTimeout(updateNow, TICK_INTERVAL_MS - (now % TICK_INTERVAL_MS));
+    timer = setTimeout(updateNow, MINUTE_MS - (now % MINUTE_MS));
     store.setState({ now });
   }
 

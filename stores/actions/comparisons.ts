@@ -92,7 +92,7 @@ export function makeTopTask(store: AppStore, scopeId: string, taskId: string): v
 export function deleteComparisonsById(store: AppStore, comparisonIds: string[], message?: string): void {
   const ids = new Set(comparisonIds);
   commitChange(store, {
-    actionName: 'Delete Comparison',
+    actionName: 'Delete',
     message: message ?? `Deleted ${formatCount(ids.size, 'comparison')}`,
     tables: { comparisons: deleteComparisons(store.getState().comparisons, ({ id }) => ids.has(id)) },
   });

@@ -13,10 +13,9 @@ function setDayMembership(store: AppStore, day: DayKind, taskIds: string[], remo
   const state = store.getState();
   const tasks = selectTasks(state, taskIds);
   const fields = { scopeKind: day, date: getDayDate(day, store.getNow()), removed, isDeferred: false };
-  const [verb, pastTense, preposition] = removed ? ['Remove', 'Removed', 'from'] : ['Add', 'Added', 'to'];
   commitChange(store, {
-    actionName: `${verb} ${preposition} ${DAY_NAMES[day]}`,
-    message: `${pastTense} ${preposition} ${DAY_NAMES[day]}: ${describeTasks(tasks)}`,
+    actionName: removed ? 'Remove' : 'Add to Day',
+    message: `${removed ? 'Removed from' : 'Added to'} ${DAY_NAMES[day]}: ${describeTasks(tasks)}`,
     tables: { dayMemberships: setMemberships(state.dayMemberships, tasks, fields, store.createId) },
   });
 }

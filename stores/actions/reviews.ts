@@ -19,19 +19,22 @@ export function startReview(store: AppStore, scopeId: string): void {
   });
 }
 
-/** Returns the tables that change when the scope's open review and its comparisons are deleted. */
+/** Returns the tables that change when the scope's open review and this device's answers in it are deleted. */
 export function discardReview(state: AppState, scopeId: string): Partial<RecordTables> {
   const review = selectOpenReview(state, scopeId);
   if (!review) return {};
   return {
-    comparisons: deleteComparisons(state.comparisons, (comparison) => isInOpenReview(comparison, [review])),
+    comparisons: deleteComparisons(
+      state.comparisons,
+      (comparison) => comparison.deviceId === state.deviceId && isInOpenReview(comparison, [review]),
+    ),
     reviews: closeReview(state.reviews, scopeId),
   };
 }
 
 export function cancelReview(store: AppStore, scopeId: string): void {
   commitChange(store, {
-    actionName: 'Cancel Review',
+    actionName: 'Cancel',
     message: 'Your earlier ranking is back',
     tables: discardReview(store.getState(), scopeId),
   });

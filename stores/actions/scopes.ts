@@ -31,7 +31,7 @@ export function createWorkspace(store: AppStore, fields: WorkspaceFields): strin
   const createdAt = getNextVersion(store).updatedAt;
   const scope = createScope({ id: store.createId(), kind: 'workspace', name: fields.name, createdAt });
   commitChange(store, {
-    actionName: 'New Workspace',
+    actionName: 'Create',
     message: `Created “${fields.name}”`,
     tables: {
       scopes: [...scopes, { ...scope, ...fields, ...buildListSelection(scope, fields.listIds, lists) }],
@@ -43,7 +43,7 @@ export function createWorkspace(store: AppStore, fields: WorkspaceFields): strin
 export function editWorkspace(store: AppStore, scopeId: string, fields: WorkspaceFields): void {
   const { scopes, lists } = store.getState();
   commitChange(store, {
-    actionName: 'Edit Workspace',
+    actionName: 'Edit',
     message: `Saved “${fields.name}”`,
     tables: {
       scopes: updateScope(scopes, scopeId, (scope) => ({
@@ -59,7 +59,7 @@ export function deleteWorkspace(store: AppStore, scopeId: string): void {
   const scope = selectScope(state, scopeId);
   if (scope?.kind !== 'workspace') return;
   commitChange(store, {
-    actionName: 'Delete Workspace',
+    actionName: 'Delete',
     message: `Deleted “${scope.name}”`,
     tables: {
       ...discardReview(state, scopeId),
@@ -78,7 +78,7 @@ export function setPriorityCount(store: AppStore, scopeId: string, k: number): v
 
 export function setChoiceCount(store: AppStore, scopeId: string, choiceCount: Scope['choiceCount']): void {
   commitChange(store, {
-    actionName: choiceCount === 4 ? 'Four at a Time' : 'Two at a Time',
+    actionName: 'Choices',
     message: `Comparing ${choiceCount === 4 ? 'four' : 'two'} at a time`,
     tables: { scopes: updateScope(store.getState().scopes, scopeId, () => ({ choiceCount })) },
   });

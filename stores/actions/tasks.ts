@@ -24,7 +24,7 @@ export function createTask(
     lastModified: store.getNow(),
   };
   commitChange(store, {
-    actionName: 'New Reminder',
+    actionName: 'Add',
     message: `Added ${quoteTitle(task)}`,
     operations: [{ kind: 'create', task }],
     tables: {

@@ -1,10 +1,15 @@
+import isEqual from 'lodash/isEqual';
+
 import { applyPendingWrites } from '@/lib/writes';
 import type { AppState } from '@/stores/appStore';
 import type { FinishedTask, Task } from '@/types/task';
 
 import { createSelector } from './createSelector';
 
-function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+/** A write changes `pendingWrites` at each attempt. Keeping an equal result avoids ranking again each time. */
+const KEEP_EQUAL_RESULT = { memoizeOptions: { resultEqualityCheck: isEqual } };
+
+export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
 
@@ -14,6 +19,7 @@ export const selectOpenTasks = createSelector(
     applyPendingWrites(fetchedTasks, pendingWrites).filter(
       (task) => !widgetCompletedTaskIds.includes(task.id),
     ),
+  KEEP_EQUAL_RESULT,
 );
 
 export const selectTasksById = createSelector([selectOpenTasks], (tasks) => indexById(tasks));
@@ -50,4 +56,5 @@ export const selectFinishedTasks = createSelector(
     }
     return [...finishedTasksById.values()];
   },
+  KEEP_EQUAL_RESULT,
 );

@@ -19,14 +19,15 @@ export interface FakeGateways extends Gateways {
 }
 
 export function createFakeGateways(overrides: Partial<FakeGateways> = {}): FakeGateways {
+  const device = overrides.device ?? new FakeDeviceGateway();
   return {
-    reminders: new FakeRemindersGateway(),
+    reminders: new FakeRemindersGateway({}, () => device.getNow()),
     widget: new FakeWidgetGateway(),
     liveActivity: new FakeLiveActivityGateway(),
     cloudSync: new FakeCloudSyncGateway(),
     push: new FakePushGateway(),
     storage: new FakeStorageGateway(),
-    device: new FakeDeviceGateway(),
+    device,
     ...overrides,
   };
 }
