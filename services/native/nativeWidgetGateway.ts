@@ -10,7 +10,7 @@ export const nativeWidgetGateway: WidgetGateway = {
   readActionFiles: () => widgetStorageModule.readActionFiles(),
   deleteActionFile: (name) => widgetStorageModule.deleteActionFile(name),
   subscribeToActions(onAction) {
-    const subscription = widgetStorageModule.addListener('onAction', () => onAction());
+    const subscription = widgetStorageModule.addListener('onWidgetAction', () => onAction());
     return () => subscription.remove();
   },
 };
