@@ -25,3 +25,8 @@ export function listTitles(tasks: TitledTask[]): string {
   const remainingCount = tasks.length - MAX_NAMED_TASK_COUNT;
   return remainingCount > 0 ? `${titles} and ${remainingCount} more` : titles;
 }
+
+/** Names a task on a path of comparisons. `task` is undefined once it is no longer open. */
+export function describeIntermediateTask(task: TitledTask | undefined): string {
+  return task ? quoteTitle(task) : 'a task you finished';
+}

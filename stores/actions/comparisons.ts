@@ -1,11 +1,12 @@
 import {
   cleanUpComparisons,
-  compareByTieOrder,
   deleteComparisons,
+  type ExplanationRow,
+  findIntermediateTaskIds,
   findUndefeatedTasks,
   recordComparisons,
 } from '@/lib/ranking';
-import { describeTasks, quoteTitle } from '@/lib/tasks/title';
+import { describeIntermediateTask, describeTasks, quoteTitle } from '@/lib/tasks/title';
 import { formatCount } from '@/lib/text/plural';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
@@ -65,14 +66,6 @@ export function answerComparison(store: AppStore, answer: Answer): void {
   });
 }
 
-/** Records "Can't decide": the first of `taskIds` in tie order wins. */
-export function answerTie(store: AppStore, scopeId: string, taskIds: string[]): void {
-  const [winnerId, ...loserIds] = selectTasks(store.getState(), taskIds)
-    .sort(compareByTieOrder)
-    .map((task) => task.id);
-  answerComparison(store, { scopeId, winnerId, loserIds, isTie: true });
-}
-
 export function makeTopTask(store: AppStore, scopeId: string, taskId: string): void {
   const state = store.getState();
   const task = selectTask(state, taskId);
@@ -96,6 +89,22 @@ export function deleteComparisonsById(store: AppStore, comparisonIds: string[], 
     message: message ?? `Deleted ${formatCount(ids.size, 'comparison')}`,
     tables: { comparisons: deleteComparisons(store.getState().comparisons, ({ id }) => ids.has(id)) },
   });
+}
+
+/** Deletes the row's comparison, and says so when its order still follows from other comparisons. */
+export function deleteTopTaskWin(
+  store: AppStore,
+  scopeId: string,
+  { comparison, beatenTask }: ExplanationRow,
+): void {
+  const state = store.getState();
+  const comparisons = state.comparisons.filter(({ id }) => id !== comparison.id);
+  const input = { ...selectRankingInput(state, scopeId), comparisons };
+  const intermediateId = findIntermediateTaskIds(input, comparison.winnerId, beatenTask.id)?.at(0);
+  const message =
+    intermediateId &&
+    `Still ahead of ${quoteTitle(beatenTask)}, through ${describeIntermediateTask(selectTask(state, intermediateId))}`;
+  deleteComparisonsById(store, [comparison.id], message);
 }
 
 /** Deletes every comparison of the tasks, including those with finished tasks. */

@@ -1,5 +1,6 @@
 import { computeRanking } from '@/lib/ranking';
 import { DEFAULT_PRIORITY_COUNT } from '@/lib/scopes/defaultScopes';
+import { buildSections } from '@/lib/scopes/sections';
 
 import { createScopeSelector, createSelector } from './createSelector';
 import { selectOpenReview, selectOpenReviews, selectScope, selectScopeTasks } from './scopes';
@@ -27,4 +28,16 @@ export const selectRankingInput = createScopeSelector((scopeId) =>
 
 export const selectRanking = createScopeSelector((scopeId) =>
   createSelector([(state) => selectRankingInput(state, scopeId)], (input) => computeRanking(input)),
+);
+
+export const selectSections = createScopeSelector((scopeId) =>
+  createSelector(
+    [(state) => selectRanking(state, scopeId), (state) => selectScopeTasks(state, scopeId)],
+    buildSections,
+  ),
+);
+
+/** Returns every task that the scope's screen lists, the ranked ones first. */
+export const selectListedTasks = createScopeSelector((scopeId) =>
+  createSelector([(state) => selectSections(state, scopeId)], (sections) => Object.values(sections).flat()),
 );

@@ -32,8 +32,7 @@ export function selectOpenReview(state: AppState, scopeId: string): OpenReview |
   return selectOpenReviews(state).find((review) => review.scopeId === scopeId);
 }
 
-/** An unknown or deleted scope has no tasks. */
-export const selectScopeTasks = createScopeSelector((scopeId) =>
+export const selectScopeTasksInput = createScopeSelector((scopeId) =>
   createSelector(
     [
       (state) => selectScope(state, scopeId),
@@ -44,19 +43,18 @@ export const selectScopeTasks = createScopeSelector((scopeId) =>
       (state) => state.now,
     ],
     (scope, tasks, lists, dayMemberships, finishedTasks, now) =>
-      scope
-        ? getScopeTasks({ scope, tasks, lists, dayMemberships, finishedTasks, now })
-        : createEmptyScopeTasks(),
+      scope && { scope, tasks, lists, dayMemberships, finishedTasks, now },
   ),
 );
 
-export function selectCompletedCount(state: AppState, scope: Scope): number {
-  const { lists, dayMemberships, now } = state;
-  return countCompletedTasks({
-    scope,
-    finishedTasks: selectFinishedTasks(state),
-    lists,
-    dayMemberships,
-    now,
-  });
+/** An unknown or deleted scope has no tasks. */
+export const selectScopeTasks = createScopeSelector((scopeId) =>
+  createSelector([(state) => selectScopeTasksInput(state, scopeId)], (input) =>
+    input ? getScopeTasks(input) : createEmptyScopeTasks(),
+  ),
+);
+
+export function selectCompletedCount(state: AppState, scopeId: string): number {
+  const input = selectScopeTasksInput(state, scopeId);
+  return input ? countCompletedTasks(input) : 0;
 }

@@ -1,0 +1,40 @@
+import { useWindowDimensions } from 'react-native';
+import { View } from 'tamagui';
+import { useShallow } from 'zustand/react/shallow';
+
+import { openNewReminder, openScopeEditor } from '@/components/app/openSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { selectListedTasks } from '@/stores/selectors/ranking';
+import type { Scope } from '@/types/scope';
+
+import { selectEmptyStateContent } from './emptyStateContent';
+import { RankingSkeleton } from './RankingSkeleton';
+
+/** The share of the window's height that centers the content between the header and the tab bar. */
+const BODY_HEIGHT_RATIO = 0.62;
+
+/** Shown in place of the top task while the scope has no candidate. */
+export function ScopeEmptyState({ scope }: { scope: Scope }) {
+  const windowHeight = useWindowDimensions().height;
+  const hasFetchedTasks = useAppSelector((state) => state.hasFetchedTasks);
+  const hasRefreshFailed = useAppSelector((state) => state.hasRefreshFailed);
+  const hasRows = useFocusedSelector((state) => selectListedTasks(state, scope.id).length > 0);
+  const content = useFocusedSelector(useShallow((state) => selectEmptyStateContent(state, scope)));
+
+  if (!hasFetchedTasks && !hasRefreshFailed) return <RankingSkeleton />;
+  if (!hasFetchedTasks || hasRows) return <EmptyState {...content} />;
+  return (
+    <View minHeight={windowHeight * BODY_HEIGHT_RATIO}>
+      <EmptyState
+        {...content}
+        action={{ label: 'New Reminder', icon: 'plus', onPress: () => openNewReminder(scope.id) }}
+        secondaryAction={{
+          label: scope.kind === 'workspace' ? 'Choose lists' : `Plan ${scope.kind}`,
+          onPress: () => openScopeEditor(scope),
+        }}
+      />
+    </View>
+  );
+}

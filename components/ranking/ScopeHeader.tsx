@@ -1,0 +1,43 @@
+import { openNewReminder } from '@/components/app/openSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useScopeDate } from '@/hooks/useScopeDate';
+import { formatDayHeading } from '@/lib/dates/labels';
+import type { Scope } from '@/types/scope';
+
+import { BACK_TO_WORKSPACES } from './backToWorkspaces';
+import { OverflowMenu } from './OverflowMenu';
+import { Toolbar } from './Toolbar';
+
+interface ScopeHeaderProps {
+  scope: Scope;
+  onSelect: () => void;
+}
+
+export function ScopeHeader({ scope, onSelect }: ScopeHeaderProps) {
+  const dateFormat = useDateFormat();
+  const date = useScopeDate(scope.kind);
+
+  return (
+    <>
+      <ScreenHeader
+        title={scope.name}
+        eyebrow={date ? formatDayHeading(date, dateFormat) : undefined}
+        back={scope.kind === 'workspace' ? BACK_TO_WORKSPACES : undefined}
+        actions={
+          <>
+            <OverflowMenu scope={scope} onSelect={onSelect} />
+            <IconButton
+              icon="plus"
+              label="Add reminder"
+              variant="primary"
+              onPress={() => openNewReminder(scope.id)}
+            />
+          </>
+        }
+      />
+      <Toolbar scope={scope} />
+    </>
+  );
+}

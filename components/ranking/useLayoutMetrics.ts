@@ -1,0 +1,19 @@
+import clamp from 'lodash/clamp';
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from '@/constants/design/typography';
+
+const MIN_REGULAR_WIDTH = 385;
+
+/** The top slot and the choices have fixed heights, so the choices stay in position between answers. */
+export function useLayoutMetrics() {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = clamp(fontScale, 1, MAX_FONT_SCALE.content);
+  return {
+    /** True when secondary labels do not fit beside their icons. */
+    isCompact: width / scale < MIN_REGULAR_WIDTH,
+    topSlotHeight: 48 + 120 * scale,
+    choiceHeight: 26 + 70 * scale,
+    denseChoiceHeight: 10 + 62 * scale,
+  };
+}
