@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import { MINUTE_MS } from './duration';
+import { HOUR_MS, MINUTE_MS } from './duration';
 
 /** The device's regional settings. */
 export interface DateFormat {
@@ -35,9 +35,16 @@ export function formatDate(date: string, style: keyof typeof DATE_STYLES, { loca
   return getFormatter(locale, DATE_STYLES[style]).format(Date.parse(date));
 }
 
-export function formatTime(minuteOfDay: number, { locale, uses24HourClock }: DateFormat): string {
-  const hourCycle = uses24HourClock ? 'h23' : 'h12';
-  return getFormatter(locale, { hour: 'numeric', minute: '2-digit', hourCycle }).format(
+function getClockFormatter({ locale, uses24HourClock }: DateFormat, options: Intl.DateTimeFormatOptions) {
+  return getFormatter(locale, { ...options, hourCycle: uses24HourClock ? 'h23' : 'h12' });
+}
+
+export function formatTime(minuteOfDay: number, dateFormat: DateFormat): string {
+  return getClockFormatter(dateFormat, { hour: 'numeric', minute: '2-digit' }).format(
     minuteOfDay * MINUTE_MS,
   );
+}
+
+export function formatHour(hour: number, dateFormat: DateFormat): string {
+  return getClockFormatter(dateFormat, { hour: 'numeric' }).format(hour * HOUR_MS);
 }

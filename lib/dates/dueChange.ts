@@ -1,6 +1,6 @@
 import type { DueDate } from '@/types/task';
 
-import { getCalendarDate, getStartOfDate } from './calendarDate';
+import { getStartOfDate } from './calendarDate';
 import { getDueCalendarDate } from './dueDate';
 
 export const NO_DUE_DATE: DueDate = { dueAt: null, hasTime: false };

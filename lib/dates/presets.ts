@@ -5,12 +5,14 @@ import { HOUR_MS } from './duration';
 export type DuePreset = 'laterToday' | 'tomorrow' | 'thisWeekend' | 'nextWeek';
 
 const LAST_MINUTE_OF_DAY = 23 * 60 + 59;
+const MORNING_MINUTE = 9 * 60;
 const SUNDAY = 0;
 const MONDAY = 1;
 const SATURDAY = 6;
 
-function getLaterTodayMinute(now: number): number {
-  const laterInstant = now + 3 * HOUR_MS;
+/** Returns the time `hourCount` hours after `now`, rounded up to the hour and at most 23:59 today. */
+function getLaterMinute(now: number, hourCount: number): number {
+  const laterInstant = now + hourCount * HOUR_MS;
   if (getCalendarDate(laterInstant) !== getCalendarDate(now)) return LAST_MINUTE_OF_DAY;
   return Math.min(Math.ceil(getMinuteOfDay(laterInstant) / 60) * 60, LAST_MINUTE_OF_DAY);
 }
@@ -25,7 +27,7 @@ function findNextWeekday(weekday: number, now: number): string {
 export function getPresetChange(preset: DuePreset, now: number): DueChange & { date: string } {
   switch (preset) {
     case 'laterToday':
-      return { date: getCalendarDate(now), minuteOfDay: getLaterTodayMinute(now) };
+      return { date: getCalendarDate(now), minuteOfDay: getLaterMinute(now, 3) };
     case 'tomorrow':
       return { date: addCalendarDays(getCalendarDate(now), 1) };
     case 'thisWeekend':
@@ -33,4 +35,13 @@ export function getPresetChange(preset: DuePreset, now: number): DueChange & { d
     case 'nextWeek':
       return { date: findNextWeekday(MONDAY, now) };
   }
+}
+
+/** Returns the change that gives `date` an initial time: 09:00, or a time that is still ahead when it is today. */
+export function getDefaultTimeChange(date: DueChange['date'], now: number): DueChange {
+  const currentDate = getCalendarDate(now);
+  const isToday = date === null || date === currentDate;
+  return isToday
+    ? { date: currentDate, minuteOfDay: getLaterMinute(now, 1) }
+    : { minuteOfDay: MORNING_MINUTE };
 }

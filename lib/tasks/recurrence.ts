@@ -39,9 +39,9 @@ export function buildRecurrence({ frequency, interval }: RepeatOption): string {
   return serializeRule({ freq, interval: interval === 1 ? undefined : interval, byweekday });
 }
 
-/** Returns null when `recurrence` has parts that a `RepeatOption` cannot hold, such as an end date. */
-export function parseRepeatOption(recurrence: string): RepeatOption | null {
-  const rule = parseRule(recurrence);
+/** Returns null when `recurrence` is null or has parts that a `RepeatOption` cannot hold, such as an end date. */
+export function parseRepeatOption(recurrence: string | null): RepeatOption | null {
+  const rule = recurrence === null ? null : parseRule(recurrence);
   if (!rule) return null;
   const baseRule = serializeRule({ ...rule.origOptions, interval: undefined, wkst: undefined });
   const frequency = REPEAT_FREQUENCIES.find((name) => serializeRule(FREQUENCY_OPTIONS[name]) === baseRule);

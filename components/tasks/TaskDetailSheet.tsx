@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { DiscardGuard } from '@/components/app/DiscardGuard';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useLastDefined } from '@/hooks/useLastDefined';
+import { getChangedFields } from '@/lib/tasks/taskEdits';
+import { selectTask } from '@/stores/selectors/tasks';
+
+import { MissingTaskSheet } from './MissingTaskSheet';
+import { RecoverDraftSheet } from './RecoverDraftSheet';
+import { TaskDetailForm } from './TaskDetailForm';
+import { TasksGate } from './TasksGate';
+import { useTaskDraft } from './useTaskDraft';
+
+export function TaskDetailSheet({ taskId }: { taskId: string }) {
+  const openTask = useAppSelector((state) => selectTask(state, taskId));
+  const lastOpenTask = useLastDefined(openTask);
+  const { draft, editDraft, saveDraft } = useTaskDraft(taskId);
+  const [isFinished, setIsFinished] = useState(false);
+
+  const changes = lastOpenTask ? getChangedFields(lastOpenTask, draft) : {};
+  const needsRecovery = !openTask && ('title' in changes || 'notes' in changes);
+
+  function renderContent() {
+    const task = lastOpenTask && { ...lastOpenTask, ...draft };
+    const formProps = { onEdit: editDraft, onFinish: () => setIsFinished(true) };
+    if (task && needsRecovery) return <RecoverDraftSheet task={task} {...formProps} />;
+    // A task that was completed or deleted here stays on screen while the sheet closes.
+    if (task && (openTask || isFinished))
+      return <TaskDetailForm task={task} onSave={saveDraft} {...formProps} />;
+    return <MissingTaskSheet title="Task" taskId={taskId} />;
+  }
+
+  return (
+    <TasksGate title="Task">
+      {renderContent()}
+      <DiscardGuard
+        hasChanges={needsRecovery}
+        isFinished={isFinished}
+        title="Discard what you typed?"
+        message="It isn’t saved anywhere else."
+      />
+    </TasksGate>
+  );
+}

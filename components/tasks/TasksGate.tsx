@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import { RemindersBanners } from '@/components/reminders/RemindersBanners';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useAppSelector } from '@/hooks/useAppSelector';
+
+/** Shows a loading sheet until the first fetch, before which every task and list would look deleted. */
+export function TasksGate({ title, children }: { title: string; children: ReactNode }) {
+  const hasFetchedTasks = useAppSelector((state) => state.hasFetchedTasks);
+  if (hasFetchedTasks) return children;
+
+  return (
+    <Sheet title={title} leftAction={{ label: 'Cancel', onPress: router.back }}>
+      <RemindersBanners />
+      <YStack accessible role="progressbar" aria-label="Loading your reminders" gap="$lg">
+        <Skeleton height={128} radius="card" />
+        <Skeleton height={152} radius="card" />
+      </YStack>
+    </Sheet>
+  );
+}
