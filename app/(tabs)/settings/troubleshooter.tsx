@@ -1,0 +1,1 @@
+export { TroubleshooterScreen as default } from '@/components/settings/troubleshooter/TroubleshooterScreen';

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+
+import { getScopePath } from '@/components/app/routes';
+import type { IconName } from '@/components/ui/Icon';
+import type { StatusCardProps } from '@/components/ui/StatusCard';
+import { getDisplayTitle } from '@/lib/tasks/title';
+import { deleteTaskLosses, removeCycles } from '@/stores/actions/comparisons';
+import { startReview } from '@/stores/actions/reviews';
+import type { AppStore } from '@/stores/appStore';
+import type { HealthReport } from '@/stores/selectors/health';
+
+import { describeBuriedTask, describeCycle, describeWeakTopTask } from './findingTexts';
+
+export interface HealthSection {
+  title: string;
+  findings: StatusCardProps[];
+  /** Shown when there are no findings. */
+  healthyStatus: Pick<StatusCardProps, 'title' | 'text'>;
+}
+
+function buildFinding(icon: IconName, title: string, text: string, onFix: () => void): StatusCardProps {
+  const action = { label: 'Fix', accessibilityLabel: `Fix ${title}`, onPress: onFix };
+  return { icon, tone: 'warning', title, text, action };
+}
+
+export function buildHealthSections(store: AppStore, report: HealthReport, now: number): HealthSection[] {
+  return [
+    {
+      title: 'Cycles',
+      findings: report.cycles.map(({ tasks }) =>
+        buildFinding('repeat', 'Conflicting answers', describeCycle(tasks), () => removeCycles(store)),
+      ),
+      healthyStatus: {
+        title: 'No cycles',
+        text:
+          report.comparisonCount > 1
+            ? `None of your ${report.comparisonCount} comparisons contradict each other.`
+            : 'No answer contradicts another.',
+      },
+    },
+    {
+      title: 'Buried tasks',
+      findings: report.buriedTasks.map((finding) =>
+        buildFinding('arrowDown', getDisplayTitle(finding.task), describeBuriedTask(finding, now), () =>
+          deleteTaskLosses(store, finding.task.id),
+        ),
+      ),
+      healthyStatus: { title: 'Nothing buried', text: 'No urgent task is held down by an old answer.' },
+    },
+    {
+      title: 'Weak top candidates',
+      findings: report.weakTopTasks.map(({ scope, ...finding }) =>
+        buildFinding(
+          'help',
+          getDisplayTitle(finding.task),
+          describeWeakTopTask(finding, scope.name, now),
+          () => {
+            startReview(store, scope.id);
+            router.navigate(getScopePath(scope));
+          },
+        ),
+      ),
+      healthyStatus: { title: 'No weak #1', text: 'No top task rests on old or undecided answers.' },
+    },
+  ];
+}
