@@ -74,6 +74,8 @@ export function createSyncRunner(store: AppStore, cloudSync: CloudSyncGateway, i
 
     // Without a usable read, the stored copies still let the store clean up and purge.
     const { copies, problemsByDeviceId } = updateCopies(getCopies(), isPaused() ? {} : cloudTexts);
+    // The upload below repairs this device's own key.
+    if (problemsByDeviceId.get(deviceId) === 'unreadablePayload') problemsByDeviceId.delete(deviceId);
     setCopies(copies);
     const payloads = [...copies.values()].map(({ payload }) => payload);
     const ownPayload = applyPayloads(store, payloads, problemsByDeviceId.size > 0);
