@@ -1,7 +1,7 @@
 import { eliminateNodes, startElimination } from './elimination';
 import { getOrAddNode } from './graph';
 import type { GraphNode } from './graph';
-import type { Candidate, ComparisonInput, RankingInput } from './types';
+import type { Candidate, ComparisonInput } from './types';
 import { buildAcyclicGraph } from './visibility';
 
 /**
@@ -25,14 +25,11 @@ export function createComparisonEstimator(
     let eligibleCount = 0;
     for (let slot = 1; slot <= Math.min(k, candidateNodes.size); slot += 1) {
       eligibleCount += layerNodes.length;
-      const replayCount = slot === 1 ? Infinity : Math.ceil(Math.log2(candidateNodes.size - slot + 2)) - 1;
-      estimate += Math.min(eligibleCount - slot, replayCount);
+      const tournamentBound =
+        slot === 1 ? Infinity : Math.ceil(Math.log2(candidateNodes.size - slot + 2)) - 1;
+      estimate += Math.min(eligibleCount - slot, tournamentBound);
       layerNodes = eliminateNodes(layerNodes, lossCounts, isCandidate);
     }
     return estimate;
   };
-}
-
-export function estimateComparisonCount(input: RankingInput<Candidate>): number {
-  return createComparisonEstimator(input)(input.candidates, input.k);
 }

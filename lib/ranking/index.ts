@@ -8,12 +8,12 @@ export {
 } from './cleanup';
 export { computeRanking, findUndefeatedTasks, MAX_PRIORITY_COUNT } from './computeRanking';
 export { getEffectiveComparisons } from './conflicts';
-export { createComparisonEstimator, estimateComparisonCount } from './estimate';
+export { createComparisonEstimator } from './estimate';
 export { explainTopTask, findIntermediateTaskIds } from './explanation';
 export type { ExplanationRow } from './explanation';
 export { findBuriedTasks, findCycles, findWeakTopTask } from './health';
 export type { BuriedTask, Cycle, WeakTopTask } from './health';
-export { compareByTieOrder, compareNewestFirst, sortByTieOrder } from './order';
+export { compareNewestFirst, sortByTieOrder } from './order';
 export { findReachableIds } from './reachability';
-export type { Candidate, Edge, Ranking, RankingInput } from './types';
+export type { Ranking, RankingInput } from './types';
 export { carriesPath, getVisibleComparisons, isInOpenReview } from './visibility';

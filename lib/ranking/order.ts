@@ -13,29 +13,18 @@ function compareStrings(left: string, right: string): number {
   return left === right ? 0 : 1;
 }
 
-function getSortableDeadline(task: Candidate): number {
-  return getDeadline(task) ?? Infinity;
-}
-
 function compareTieKeys(left: TieKey, right: TieKey): number {
   if (left.deadline !== right.deadline) return left.deadline < right.deadline ? -1 : 1;
   return compareStrings(left.task.title, right.task.title) || compareStrings(left.task.id, right.task.id);
 }
 
-/** Orders by due date (none last), then title, then id. */
-export function compareByTieOrder(left: Candidate, right: Candidate): number {
-  return compareTieKeys(
-    { task: left, deadline: getSortableDeadline(left) },
-    { task: right, deadline: getSortableDeadline(right) },
-  );
-}
-
-/** Returns a copy in tie order. Each distinct due date is parsed once, as parsing costs more than sorting. */
+/** Returns a copy ordered by due date (none last), then title, then id. */
 export function sortByTieOrder<T extends Candidate>(tasks: readonly T[]): T[] {
+  // Parsing a date costs more than sorting its task, and many tasks share a date.
   const deadlinesByDueAt = new Map<string | null, number>();
   return tasks
     .map((task) => {
-      const deadline = deadlinesByDueAt.get(task.dueAt) ?? getSortableDeadline(task);
+      const deadline = deadlinesByDueAt.get(task.dueAt) ?? getDeadline(task) ?? Infinity;
       deadlinesByDueAt.set(task.dueAt, deadline);
       return { task, deadline };
     })

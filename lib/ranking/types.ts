@@ -23,6 +23,7 @@ export interface CandidateInput<
   T extends Candidate = Task,
   E extends Edge = Edge,
 > extends ComparisonInput<E> {
+  /** Tasks with distinct ids, in any order. */
   candidates: readonly T[];
 }
 
