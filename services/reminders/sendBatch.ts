@@ -1,8 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
-import memoize from 'lodash/memoize';
 
 import { resolveConflicts } from '@/lib/writes/conflicts';
-import { findWrittenTask, getDestination, indexByDestination } from '@/lib/writes/destinations';
 import type { WriteResult, WriteSuccess } from '@/lib/writes/writeResults';
 import { getRemindersErrorCode, RemindersError } from '@/services/gateways/remindersGateway';
 import type { AppStore } from '@/stores/appStore';
@@ -10,25 +8,13 @@ import type { PendingWrite } from '@/types/pendingWrite';
 import { type Task, type TaskFields, taskFieldsSchema } from '@/types/task';
 
 import { type RemindersClient, RemindersTimeoutError } from './remindersClient';
+import { createResultFinder } from './resultFinder';
 import { UNSAVED_ATTEMPT_FAILURE, WRITE_FAILURES } from './writeFailures';
 
 type WriteResponse = Omit<WriteSuccess, 'status' | 'write'>;
 
 function createWriteSender(store: AppStore, client: RemindersClient) {
-  const fetchDestinationIndex = memoize(async (listId: string) => {
-    const tasks = await client.runCall((gateway) => gateway.getTasks([listId]));
-    if (tasks.length === 0 && store.getState().fetchedTasks.some((task) => task.listId === listId)) {
-      throw new RemindersError('unavailable', `getTasks returned no tasks for non-empty list ${listId}`);
-    }
-    return indexByDestination(tasks);
-  });
-
-  /** Returns the task that an earlier attempt created or moved, if that attempt's response was lost. */
-  async function findEarlierResult(write: PendingWrite): Promise<Task | undefined> {
-    const destination = getDestination(write.operation);
-    if (!destination || write.attempt?.count === 1) return undefined;
-    return findWrittenTask(write, await fetchDestinationIndex(destination.listId));
-  }
+  const findEarlierResult = createResultFinder(store, client);
 
   async function sendCreate(write: PendingWrite): Promise<Task> {
     const fields = taskFieldsSchema.parse(write.operation.task);

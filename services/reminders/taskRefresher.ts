@@ -1,4 +1,5 @@
 import { applyFetchResult, type FetchResult, getLookupIds } from '@/lib/writes/fetchResult';
+import { createSerialRunner } from '@/services/createSerialRunner';
 import { getRemindersErrorCode } from '@/services/gateways/remindersGateway';
 import type { AppStore } from '@/stores/appStore';
 
@@ -6,8 +7,6 @@ import type { RemindersClient } from './remindersClient';
 
 /** Copies the permission status, lists and tasks into the store, with at most one fetch in flight. */
 export function createTaskRefresher(store: AppStore, client: RemindersClient) {
-  let activeRefresh: Promise<void> | null = null;
-  let isRefreshRequested = false;
   let isInvalidated = false;
 
   function isResponseCurrent(): boolean {
@@ -44,23 +43,13 @@ export function createTaskRefresher(store: AppStore, client: RemindersClient) {
     else store.setState({ hasRefreshFailed: true });
   }
 
-  async function runRefreshes(): Promise<void> {
-    do {
-      isRefreshRequested = false;
-      isInvalidated = false;
-      await refreshOnce().catch(recordFailure);
-    } while (isRefreshRequested || isInvalidated);
-    activeRefresh = null;
-  }
+  /** Never rejects: a failure sets `hasRefreshFailed`. */
+  const refreshTasks = createSerialRunner(() => {
+    isInvalidated = false;
+    return refreshOnce().catch(recordFailure);
+  });
 
-  /** Resolves after a fetch that started no earlier than this call. A failure sets `hasRefreshFailed`. */
-  function refreshTasks(): Promise<void> {
-    isRefreshRequested = true;
-    activeRefresh ??= runRefreshes();
-    return activeRefresh;
-  }
-
-  /** Discards the response of the fetch in flight, which predates a change in the store, and repeats it. */
+  /** Discards the response of the fetch in flight, which predates a write result or a permission change. */
   function invalidateFetch(): void {
     isInvalidated = true;
   }
