@@ -38,7 +38,12 @@ export function Choice({ task, badge, impliedDate, isDense, previousWinner, onPr
   const titleProps = { variant: isDense ? 'row' : 'choice', numberOfLines: 2 } as const;
 
   return (
-    <Card variant="accent" flexDirection="row" height={isDense ? denseChoiceHeight : choiceHeight}>
+    <Card
+      testID="choice-card"
+      variant="accent"
+      flexDirection="row"
+      height={isDense ? denseChoiceHeight : choiceHeight}
+    >
       <Touchable
         testID="choice"
         flex={1}

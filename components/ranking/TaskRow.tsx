@@ -50,7 +50,7 @@ export const TaskRow = memo(function TaskRow({ task, rank, scopeKind }: TaskRowP
             onPress={() => openTask(task.id)}
             onLongPress={() => openTaskMenu(task.id, 'actions')}
           >
-            <Text variant="row" numberOfLines={2}>
+            <Text testID="task-row-title" variant="row" numberOfLines={2}>
               {title}
             </Text>
             <TaskChips task={task} impliedDate={scopeDate} />

@@ -92,7 +92,7 @@ export function TopTaskCard({ scope, task, beatenCount }: TopTaskCardProps) {
           onPress={() => openTask(task.id)}
           onLongPress={() => openTaskMenu(task.id, 'actions')}
         >
-          <Text variant="topTask" color="$onAccentColor" numberOfLines={2}>
+          <Text testID="top-task-title" variant="topTask" color="$onAccentColor" numberOfLines={2}>
             {title}
           </Text>
         </Touchable>

@@ -12,13 +12,18 @@ const REPEATING_TASK_LEAD_TIME_MS = HOUR_MS;
 
 interface DeferralContext {
   scopeKind: Scope['kind'];
+  /** The current calendar date. */
+  date: string;
   membership?: DayMembership;
   /** The occurrence of this task that was completed last. */
   finishedTask?: FinishedTask;
 }
 
 /** Returns the instant from which `task` is a candidate, or 0 when it is never deferred. */
-export function getDeferralEnd(task: Task, { scopeKind, membership, finishedTask }: DeferralContext): number {
+export function getDeferralEnd(
+  task: Task,
+  { scopeKind, date, membership, finishedTask }: DeferralContext,
+): number {
   const isDeferredByUser = membership?.isDeferred === true && isMember(task, membership);
   if (scopeKind === 'tomorrow' || (task.recurrence === null && !isDeferredByUser)) return 0;
 
@@ -26,6 +31,8 @@ export function getDeferralEnd(task: Task, { scopeKind, membership, finishedTask
   const dueDate = getDueCalendarDate(task);
   if (deadline === null || dueDate === null) return 0;
   if (isDeferredByUser) return deadline;
+  const isAddedAheadOfDueDate = isMember(task, membership) && dueDate > date;
+  if (isAddedAheadOfDueDate) return 0;
 
   const occurrenceStart =
     scopeKind === 'today' && task.hasTime ? deadline - REPEATING_TASK_LEAD_TIME_MS : getStartOfDate(dueDate);

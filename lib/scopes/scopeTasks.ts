@@ -71,7 +71,7 @@ export function getScopeTasks({
     if (isLater) result.laterTasks.push(task);
 
     const finishedTask = finishedTasksById.get(task.id);
-    const deferralEnd = getDeferralEnd(task, { scopeKind: scope.kind, membership, finishedTask });
+    const deferralEnd = getDeferralEnd(task, { scopeKind: scope.kind, date, membership, finishedTask });
     if (deferralEnd <= now) {
       result.candidates.push(task);
     } else {
