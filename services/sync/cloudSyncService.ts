@@ -1,6 +1,7 @@
 import debounce from 'lodash/debounce';
 
 import { haveTablesChanged } from '@/lib/sync/syncedTables';
+import { createSerialRunner } from '@/services/createSerialRunner';
 import type { Gateways } from '@/services/gateways';
 import type { CloudChangeReason } from '@/services/gateways/cloudSyncGateway';
 import type { PersistenceService } from '@/services/persistence/persistenceService';
@@ -19,23 +20,15 @@ export function createCloudSyncService(
   persistence: Pick<PersistenceService, 'flushState'>,
 ) {
   let isRunning = false;
-  let lastSync = Promise.resolve();
-  let isSyncQueued = false;
   let unsubscribeFunctions: (() => void)[] = [];
   const runner = createSyncRunner(store, gateways.cloudSync, () => !isRunning);
+  const runSerialSync = createSerialRunner(runner.runSync);
   const scheduleSync = debounce(syncNow, SYNC_DELAY_MS, { maxWait: MAX_SYNC_DELAY_MS });
 
-  function runQueuedSync(): Promise<void> {
-    isSyncQueued = false;
-    return runner.runSync();
-  }
-
-  /** Resolves after a sync that started after the call. Calls made during one sync share the next. */
+  /** Resolves after a sync that started after the call. */
   function syncNow(): Promise<void> {
     scheduleSync.cancel();
-    if (!isSyncQueued) lastSync = lastSync.then(runQueuedSync, runQueuedSync);
-    isSyncQueued = true;
-    return lastSync;
+    return runSerialSync();
   }
 
   /** Resumes sync after an account change, and merges this device's data with the new account's. */

@@ -23,7 +23,7 @@ const PROBLEMS_BY_PRIORITY: SyncProblem[] = [
   'unreadablePayload',
 ];
 
-/** Runs one sync at a time: read every key, update the store, write this device's key. */
+/** One sync reads every key, updates the store and writes this device's key. Calls must not overlap. */
 export function createSyncRunner(store: AppStore, cloudSync: CloudSyncGateway, isStopped: () => boolean) {
   /** `syncState.copies`, decoded. */
   let cachedCopies: CopiesByDeviceId | null = null;
