@@ -3,7 +3,7 @@ import type { ScopeData, ScopeSnapshot } from '@/types/widgetSnapshot';
 
 import { buildActivityContent, toActivityContent } from './activityContent';
 import { NO_DATA_MESSAGE } from './messages';
-import { getEffectiveActions } from './replay';
+import { getEffectiveActions } from './pendingActions';
 import { buildScopeMessageContent } from './scopeContent';
 import { replayScope, type ScopeState } from './scopeState';
 import { buildStaticTimeline, type TimelineInput } from './timeline';

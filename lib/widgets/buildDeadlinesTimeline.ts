@@ -5,7 +5,7 @@ import type { DeadlinesSnapshot } from '@/types/widgetSnapshot';
 
 import { buildDeadlinesContent, buildDeadlinesMessageContent, selectDeadlines } from './deadlinesContent';
 import { NO_DATA_MESSAGE } from './messages';
-import { getEffectiveActions, matchCompletions } from './replay';
+import { getEffectiveActions, matchCompletions } from './pendingActions';
 import { buildStaticTimeline, buildTimeline, type TimelineInput } from './timeline';
 
 export function buildDeadlinesTimeline({

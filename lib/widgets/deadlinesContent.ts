@@ -1,7 +1,7 @@
-import type { DeadlineList, DeadlinesContent, WidgetMessage } from '@/types/widgetContent';
-import type { DeadlinesData, DeadlineTask } from '@/types/widgetSnapshot';
 import { isOverdue } from '@/lib/dates/dueDate';
 import type { DueDate } from '@/types/task';
+import type { DeadlineList, DeadlinesContent, WidgetMessage } from '@/types/widgetContent';
+import type { DeadlinesData, DeadlineTask } from '@/types/widgetSnapshot';
 
 import { ROOT_URL } from './links';
 import { formatSyncHint, NO_DEADLINES_MESSAGE } from './messages';

@@ -1,11 +1,12 @@
 import type { FinishedTask } from '@/types/task';
-import type { CompleteAction, PendingWidgetAction } from '@/types/widgetAction';
+import type { CompareAction, CompleteAction, PendingWidgetAction } from '@/types/widgetAction';
 import type { WidgetMessage } from '@/types/widgetContent';
 import type { ScopeData, ScopeRecords, ScopeSummary } from '@/types/widgetSnapshot';
 
 import { EXPIRED_MESSAGE, OPEN_APP_MESSAGE } from './messages';
 import { unpackComparisons, unpackTask } from './packing';
-import { getActionAge, getAnswerTimestamp, matchCompletions, replayAnswer, UNDO_INTERVAL_MS } from './replay';
+import { getActionAge, matchCompletions, UNDO_INTERVAL_MS } from './pendingActions';
+import { getAnswerTimestamp, replayAnswers } from './replay';
 import type { ScopeContext } from './scopeContent';
 import { getSummaryTasks, type ScopeSource, summarizeScope } from './scopeSummary';
 
@@ -13,12 +14,14 @@ export type ScopeState =
   | { message: WidgetMessage }
   | { summary: ScopeSummary; context: ScopeContext; undoEnds: number[]; deferralEnds: number[] };
 
-function replayAnswers(data: ScopeData, records: ScopeRecords, actions: PendingWidgetAction[]): ScopeSource {
-  let state = { comparisons: unpackComparisons(records.comparisons), openReviews: records.openReviews };
-  for (const action of actions) {
-    if (action.kind === 'compare') state = replayAnswer(state, action, '');
-  }
-  return { ...records, ...state, scope: data.scope, lists: data.lists, tasks: records.tasks.map(unpackTask) };
+function buildSource(
+  { scope, lists, newestTimestamp }: ScopeData,
+  records: ScopeRecords,
+  answers: CompareAction[],
+): ScopeSource {
+  const state = { comparisons: unpackComparisons(records.comparisons), openReviews: records.openReviews };
+  const tasks = records.tasks.map(unpackTask);
+  return { ...records, ...replayAnswers(state, answers, newestTimestamp), scope, lists, tasks };
 }
 
 function finishTasks(source: ScopeSource, completions: CompleteAction[]): ScopeSource {
@@ -43,8 +46,8 @@ export function replayScope(
   now: number,
 ): (date: number) => ScopeState {
   const { scope, lists, records, publishedSummary } = data;
-  const source = records && replayAnswers(data, records, actions);
   const answers = actions.filter((action) => action.kind === 'compare');
+  const source = records && buildSource(data, records, answers);
   const completions = [
     ...matchCompletions(actions, records?.tasks ?? getSummaryTasks(publishedSummary)).values(),
   ];

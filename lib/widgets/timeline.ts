@@ -9,8 +9,6 @@ import type { WidgetEntry, WidgetTimeline } from '@/types/widgetContent';
 
 /** WidgetKit renders every entry in advance, and a long timeline fails. */
 export const MAX_ENTRY_COUNT = 40;
-/** Each period of a scope costs one ranking. */
-const MAX_PERIOD_COUNT = 6;
 const TIMELINE_DURATION_MS = 12 * HOUR_MS;
 /** The least interval between entries that WidgetKit recommends. */
 const LABEL_INTERVAL_MS = 5 * MINUTE_MS;
@@ -46,7 +44,8 @@ function findLabelChangeDates(tasks: DueDate[], startDate: number, endDate: numb
   const changeDates = [startDate];
   let previousLabels = formatLabels(startDate);
   for (const date of sampleDates.sort((left, right) => left - right)) {
-    if (date <= startDate || date >= endDate) continue;
+    if (date >= endDate || changeDates.length === MAX_ENTRY_COUNT) break;
+    if (date <= startDate) continue;
     const labels = formatLabels(date);
     if (labels !== previousLabels) changeDates.push(date);
     previousLabels = labels;
@@ -62,11 +61,12 @@ export function buildStaticTimeline<Content>(now: number, content: Content): Wid
 export function buildTimeline<Content>(
   now: number,
   getPeriod: (startDate: number) => Period<Content>,
+  maxPeriodCount = MAX_ENTRY_COUNT,
 ): WidgetTimeline<Content> {
   const horizon = now + TIMELINE_DURATION_MS;
   const entries: WidgetEntry<Content>[] = [];
   let nextDate = now;
-  for (let periodCount = 0; periodCount < MAX_PERIOD_COUNT; periodCount += 1) {
+  for (let periodCount = 0; periodCount < maxPeriodCount; periodCount += 1) {
     const freeEntryCount = MAX_ENTRY_COUNT - 1 - entries.length;
     if (nextDate >= horizon || freeEntryCount === 0) break;
     const period = getPeriod(nextDate);

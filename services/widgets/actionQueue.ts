@@ -1,9 +1,10 @@
 import difference from 'lodash/difference';
 
 import { parseActionFile } from '@/lib/widgets/actionFile';
-import { compareOldestFirst, getEffectiveActions } from '@/lib/widgets/replay';
+import { compareOldestFirst, getEffectiveActions } from '@/lib/widgets/pendingActions';
 import { INDEX_FILE_NAME, parseAppliedActionIds } from '@/lib/widgets/snapshotFile';
 import type { ActionFile, WidgetGateway } from '@/services/gateways/widgetGateway';
+import type { PersistenceService } from '@/services/persistence/persistenceService';
 import { applyWidgetActions } from '@/stores/actions/widgetActions';
 import type { AppStore } from '@/stores/appStore';
 import type { PendingWidgetAction } from '@/types/widgetAction';
@@ -13,7 +14,9 @@ interface AppliedActions {
   appliedIds: string[];
   /** `appliedIds`, and the completions that wait for an absent task, which no snapshot contains either. */
   includedIds: string[];
-  /** The invalid files, then the files of `appliedIds`, oldest first. */
+  /** The part of `appliedIds` whose effect is in storage. */
+  savedIds: string[];
+  /** The invalid files, then the files of `savedIds`, oldest first. */
   fileNames: string[];
 }
 
@@ -33,18 +36,28 @@ function parseFiles(files: ActionFile[]) {
   return { validFiles, invalidFileNames };
 }
 
+interface ActionQueueDependencies {
+  gateway: WidgetGateway;
+  persistence: Pick<PersistenceService, 'flushState'>;
+  isStopped(): boolean;
+}
+
 /** Applies each action file once, however often it is read before its deletion. */
-export function createActionQueue(store: AppStore, gateway: WidgetGateway, isStopped: () => boolean) {
-  /** Null until the ids that the previous launch applied have been read. */
+export function createActionQueue(
+  store: AppStore,
+  { gateway, persistence, isStopped }: ActionQueueDependencies,
+) {
+  /** Null until the ids that the previous launch saved have been read. */
   let applied: AppliedActions | null = null;
 
   async function loadAppliedActions(): Promise<AppliedActions> {
     if (applied) return applied;
-    const appliedIds = parseAppliedActionIds(await gateway.readSnapshotFile(INDEX_FILE_NAME));
-    applied = { appliedIds, includedIds: appliedIds, fileNames: [] };
+    const savedIds = parseAppliedActionIds(await gateway.readSnapshotFile(INDEX_FILE_NAME));
+    applied = { appliedIds: savedIds, includedIds: savedIds, savedIds, fileNames: [] };
     return applied;
   }
 
+  /** Applies the new actions and waits until the state is saved. */
   async function applyActionFiles(): Promise<AppliedActions> {
     const previous = await loadAppliedActions();
     if (isStopped()) return previous;
@@ -58,12 +71,13 @@ export function createActionQueue(store: AppStore, gateway: WidgetGateway, isSto
     const waiting = applyWidgetActions(store, getEffectiveActions(actions, previous.appliedIds), readAt);
     const includedIds = difference(getIds(actions), getIds(waiting.undoableCompletions));
     const appliedIds = difference(includedIds, getIds(waiting.absentTaskCompletions));
-    const appliedFiles = validFiles.filter(({ action }) => appliedIds.includes(action.id));
-    applied = {
-      appliedIds,
-      includedIds,
-      fileNames: [...invalidFileNames, ...appliedFiles.map(({ name }) => name)],
-    };
+
+    const isSaved = appliedIds.length === 0 || (await persistence.flushState());
+    const savedIds = isSaved ? appliedIds : previous.savedIds;
+    const savedFileNames = validFiles
+      .filter(({ action }) => savedIds.includes(action.id))
+      .map(({ name }) => name);
+    applied = { appliedIds, includedIds, savedIds, fileNames: [...invalidFileNames, ...savedFileNames] };
     return applied;
   }
 

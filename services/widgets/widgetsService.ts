@@ -25,8 +25,9 @@ export function createWidgetsService(
   let isForeground = true;
   let nextRunTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFunctions: (() => void)[] = [];
-  const actionQueue = createActionQueue(store, gateways.widget, () => !isRunning);
-  const publishSnapshots = createSnapshotPublisher(gateways.widget, () => !isRunning);
+  const isStopped = () => !isRunning;
+  const actionQueue = createActionQueue(store, { gateway: gateways.widget, persistence, isStopped });
+  const publishSnapshots = createSnapshotPublisher(gateways.widget, isStopped);
   const syncWidgets = createSerialRunner(runSync);
   const scheduleSync = debounce(syncWidgets, PUBLISH_DELAY_MS);
 
@@ -36,11 +37,10 @@ export function createWidgetsService(
    */
   async function exchangeFiles(): Promise<boolean> {
     const applied = await actionQueue.applyActionFiles();
-    const isSaved = applied.appliedIds.length === 0 || (await persistence.flushState());
-    const savedIds = isSaved ? applied.appliedIds : [];
-    await publishSnapshots(store.getState(), { includedIds: applied.includedIds, savedIds });
-    if (isSaved) await actionQueue.deleteActionFiles(applied);
-    return isSaved;
+    const { appliedIds, includedIds, savedIds } = applied;
+    await publishSnapshots(store.getState(), { includedIds, savedIds });
+    await actionQueue.deleteActionFiles(applied);
+    return appliedIds.every((id) => savedIds.includes(id));
   }
 
   async function runSync(): Promise<void> {

@@ -2,7 +2,8 @@ import isEqual from 'lodash/isEqual';
 
 import { DAY_MS } from '@/lib/dates/duration';
 import { quoteTitle } from '@/lib/tasks/title';
-import { getActionAge, isSameOccurrence, replayAnswer, UNDO_INTERVAL_MS } from '@/lib/widgets/replay';
+import { getActionAge, isSameOccurrence, UNDO_INTERVAL_MS } from '@/lib/widgets/pendingActions';
+import { replayAnswer } from '@/lib/widgets/replay';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import { closeReview } from '@/stores/finishConfirmedReviews';
