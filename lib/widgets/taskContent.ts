@@ -26,7 +26,7 @@ export function buildDueLabel(task: SnapshotTask, now: number): WidgetDueLabel |
 /** Spells out a compact label, because VoiceOver reads "45m" as 45 meters. */
 function formatSpokenDueLabel(due: WidgetDueLabel): string {
   const match = /^(\d+)(\w)/.exec(due.text);
-  if (!match) return `due ${due.text.toLowerCase()}`;
+  if (!match) return due.isOverdue ? 'overdue' : 'due today';
   const duration = formatCount(Number(match[1]), UNIT_NAMES[match[2]]);
   return due.isOverdue ? `${duration} overdue` : `due in ${duration}`;
 }

@@ -17,7 +17,7 @@ import type { FakeWidgetGateway } from './FakeWidgetGateway';
 
 const script: WidgetScript = bundleEntry;
 
-export interface ExtensionGateways {
+interface ExtensionGateways {
   widget: FakeWidgetGateway;
   liveActivity: FakeLiveActivityGateway;
   device: Pick<DeviceGateway, 'getNow' | 'createId'>;

@@ -6,7 +6,7 @@ export class FakeWidgetGateway implements WidgetGateway {
   /** File text by file name. */
   readonly snapshotFiles = new Map<string, string>();
   readonly actionFiles = new Map<string, string>();
-  reloadCount = 0;
+  private readonly reloadListeners = new Set<() => void>();
   private readonly actionListeners = new Set<() => void>();
 
   async listSnapshotFiles(): Promise<string[]> {
@@ -26,7 +26,7 @@ export class FakeWidgetGateway implements WidgetGateway {
   }
 
   async reloadTimelines(): Promise<void> {
-    this.reloadCount += 1;
+    this.reloadListeners.forEach((listener) => listener());
   }
 
   async readActionFiles(): Promise<ActionFile[]> {
@@ -41,6 +41,11 @@ export class FakeWidgetGateway implements WidgetGateway {
   subscribeToActions(onAction: () => void): () => void {
     this.actionListeners.add(onAction);
     return () => this.actionListeners.delete(onAction);
+  }
+
+  subscribeToReloads(onReload: () => void): () => void {
+    this.reloadListeners.add(onReload);
+    return () => this.reloadListeners.delete(onReload);
   }
 
   /** Acts as an intent in the widget extension, which cannot notify the app. */
