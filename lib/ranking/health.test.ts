@@ -20,7 +20,7 @@ function buildAgedComparison(
 
 function buildInput(candidates: Task[], comparisons: Comparison[], openReviews: OpenReview[] = []) {
   const ranking = computeRanking({ candidates, comparisons, openReviews, k: 2 });
-  return { ranking, comparisons, openReviews, now: NOW };
+  return { ranking, comparisons, openReviews, now: NOW, k: 2 };
 }
 
 describe('findCycles', () => {
@@ -69,6 +69,7 @@ describe('findBuriedTasks', () => {
   test.each([
     ['in the top k', [buildAgedComparison('A>C', 8), buildAgedComparison('C>B', 8)]],
     ['whose newest loss is 7 days old', [buildAgedComparison('A>C', 7), ...OLD_CHAIN]],
+    ['that can still reach the top k', [buildAgedComparison('A>C', 8)]],
     ['that no candidate has beaten', [buildAgedComparison('X>C', 8)]],
   ])('skips a task %s', (_, comparisons) => {
     expect(findBuriedTasks(buildInput(buildCandidates(1), comparisons))).toEqual([]);

@@ -8,7 +8,7 @@ import { findCycleClosingEdges } from './cycles';
 import { buildGraph } from './graph';
 import type { GraphEdge } from './graph';
 import { compareNewestFirst, sortByTieOrder } from './order';
-import { findReachableIds, findShortestPath } from './reachability';
+import { createAncestorCounter, findShortestPath } from './reachability';
 import type { Ranking } from './types';
 import { getVisibleComparisons } from './visibility';
 
@@ -56,22 +56,25 @@ export function findCycles(
   });
 }
 
-/** Returns the urgent, unranked tasks that only old losses keep below another candidate, soonest due first. */
-export function findBuriedTasks({ ranking, comparisons, openReviews, now }: HealthInput): BuriedTask[] {
+/** Returns the urgent tasks that old losses keep out of the top `k`, soonest due first. */
+export function findBuriedTasks(input: HealthInput & { k: number }): BuriedTask[] {
+  const { ranking, comparisons, openReviews, now, k } = input;
   const edges = getVisibleComparisons({ comparisons, openReviews });
-  const candidateIds = ranking.rankedTasks.concat(ranking.otherTasks).map((task) => task.id);
-  const beatenIds = findReachableIds(edges, candidateIds);
+  const candidateIds = new Set(ranking.rankedTasks.concat(ranking.otherTasks).map((task) => task.id));
+  const countCandidatesAbove = createAncestorCounter(edges, candidateIds, k);
   const newestLossTimes = new Map<string, number>();
   for (const { loserId, createdAt } of edges) {
     newestLossTimes.set(loserId, Math.max(createdAt, newestLossTimes.get(loserId) ?? createdAt));
   }
 
   const urgentTasks = ranking.otherTasks.filter(
-    (task) => beatenIds.has(task.id) && (getDeadline(task) ?? Infinity) - now <= DUE_SOON_MS,
+    (task) => (getDeadline(task) ?? Infinity) - now <= DUE_SOON_MS,
   );
   return sortByTieOrder(urgentTasks)
     .map((task) => ({ task, newestLossAt: newestLossTimes.get(task.id) ?? now }))
-    .filter(({ newestLossAt }) => now - newestLossAt > MAX_LOSS_AGE_MS);
+    .filter(
+      ({ task, newestLossAt }) => now - newestLossAt > MAX_LOSS_AGE_MS && countCandidatesAbove(task.id) === k,
+    );
 }
 
 /** Returns the confirmed #1 if its wins are old or all ties. A single candidate has nothing to review. */

@@ -30,6 +30,26 @@ export function findReachableIds(
   return new Set(visitDescendants(sources).map((node) => node.taskId));
 }
 
+/** Returns a function that counts the `countedIds` with a path to a task. Its search stops at `maxCount`. */
+export function createAncestorCounter(edges: readonly Edge[], countedIds: Set<string>, maxCount: number) {
+  const reversedGraph = buildGraph(edges.map(reverseEdge));
+
+  return (taskId: string): number => {
+    let ancestorCount = 0;
+    // Iteration over a set also visits the nodes that are added during it.
+    const visitedNodes = new Set([getOrAddNode(reversedGraph, taskId)]);
+    for (const node of visitedNodes) {
+      for (let edge = node.firstWin; edge; edge = edge.nextWin) {
+        const ancestor = edge.loser;
+        if (!visitedNodes.has(ancestor) && countedIds.has(ancestor.taskId)) ancestorCount += 1;
+        if (ancestorCount === maxCount) return maxCount;
+        visitedNodes.add(ancestor);
+      }
+    }
+    return ancestorCount;
+  };
+}
+
 /** Returns the task ids on a shortest path of usable edges, ends included. Empty when there is no path. */
 export function findShortestPath(
   source: GraphNode,

@@ -4,7 +4,7 @@ import { findBuriedTasks, findCycles, findWeakTopTask, isInOpenReview } from '@/
 
 import { selectMarkedComparisons } from './comparisons';
 import { createScopeSelector, createSelector } from './createSelector';
-import { selectRanking } from './ranking';
+import { selectRanking, selectRankingInput } from './ranking';
 import { selectOpenReview, selectOpenReviews, selectScopes } from './scopes';
 import { selectTasksById } from './tasks';
 
@@ -31,12 +31,11 @@ const selectScopeFindings = createScopeSelector((scopeId) =>
   createSelector(
     [
       (state) => selectRanking(state, scopeId),
-      (state) => state.comparisons,
-      selectOpenReviews,
+      (state) => selectRankingInput(state, scopeId),
       (state) => state.now,
     ],
-    (ranking, comparisons, openReviews, now) => {
-      const input = { ranking, comparisons, openReviews, now };
+    (ranking, { comparisons, openReviews, k }, now) => {
+      const input = { ranking, comparisons, openReviews, k, now };
       return { buriedTasks: findBuriedTasks(input), weakTopTask: findWeakTopTask(input) };
     },
   ),
