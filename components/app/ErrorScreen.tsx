@@ -1,12 +1,17 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
 import { AppFrame } from './AppFrame';
 
-/** Replaces the root layout after a render error. `retry` mounts the navigators again at their first screen. */
+/** Replaces the root layout after a render error. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+  function openToday() {
+    router.replace('/');
+    void retry();
+  }
+
   return (
     <AppFrame>
       <Screen>
@@ -15,7 +20,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps) {
           tone="warning"
           title="Something went wrong"
           text="Foremost couldn’t show that screen. Your reminders and your ranking are safe."
-          action={{ label: 'Back to Today', onPress: retry }}
+          action={{ label: 'Back to Today', onPress: openToday }}
         />
       </Screen>
     </AppFrame>

@@ -4,7 +4,7 @@ import { useGateways } from '@/hooks/useGateways';
 import { OnboardingLayout, type OnboardingPoint } from './OnboardingLayout';
 
 const STEPS: OnboardingPoint[] = [
-  { icon: 'settings', title: 'Go to Settings', text: 'The button below opens Foremost’s page there.' },
+  { icon: 'settings', title: 'Go to Settings', text: 'The button below takes you there.' },
   { icon: 'list', title: 'Turn on Reminders', text: 'Foremost changes a reminder only when you ask it to.' },
   { icon: 'sun', title: 'Come back', text: 'Your tasks will be here, ready to rank.' },
 ];
@@ -19,7 +19,7 @@ export function BlockedScreen() {
       subtitle="Foremost ranks the tasks in your Reminders lists, so it needs to see them."
       points={STEPS}
       action={{ label: 'Open Settings', onPress: () => device.openSettings() }}
-      footnote="Your data stays on your devices and in your own iCloud."
+      footnote="Foremost has no account and no server."
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
 import type { Action } from './action';
@@ -21,9 +22,18 @@ interface BannerProps {
   text?: string;
   icon?: IconName;
   actions?: Action[];
+  /** Drawn between the text and the actions. */
+  children?: ReactNode;
 }
 
-export function Banner({ tone, title, text, icon = DEFAULT_ICONS[tone], actions = [] }: BannerProps) {
+export function Banner({
+  tone,
+  title,
+  text,
+  icon = DEFAULT_ICONS[tone],
+  actions = [],
+  children,
+}: BannerProps) {
   const { color, background } = TONE_COLORS[tone];
   const isSingleRow = text === undefined;
   const buttons = actions.map(({ label, onPress }) => (
@@ -54,6 +64,7 @@ export function Banner({ tone, title, text, icon = DEFAULT_ICONS[tone], actions 
             {text}
           </Text>
         )}
+        {children}
         {!isSingleRow && buttons.length > 0 && (
           <XStack flexWrap="wrap" columnGap="$xl" marginTop={-4} marginBottom={-12}>
             {buttons}

@@ -22,6 +22,7 @@ export function Sheet({ footer, children, isScrollable, ...headerProps }: SheetP
 
   return (
     <KeyboardAvoidingView
+      testID="sheet"
       behavior="padding"
       // The view measures itself from the sheet's top edge, but the keyboard is in window coordinates.
       // The keyboard also covers the bottom inset, which the content already leaves empty.

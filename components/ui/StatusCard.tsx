@@ -9,7 +9,7 @@ import { Text } from './Text';
 import type { Tone } from './tones';
 
 /** The action wraps to its own line when it would leave the text narrower than this. */
-const MIN_TEXT_WIDTH = 150;
+const MIN_TEXT_WIDTH = 180;
 
 export interface StatusCardProps {
   icon: IconName;

@@ -56,8 +56,9 @@ function ToastContent({ toast, handleClose }: Omit<ToastItemRenderProps, 'index'
 
 function renderToast({ toast, index, handleClose }: ToastItemRenderProps) {
   // A replaced toast stays mounted, without content, because its item owns the timer that removes it.
+  // The default tabIndex of 0 would make the item one VoiceOver element, which hides its button.
   return (
-    <Toast.Item unstyled toast={toast} index={index}>
+    <Toast.Item unstyled tabIndex={-1} toast={toast} index={index}>
       {index === 0 && <ToastContent toast={toast} handleClose={handleClose} />}
     </Toast.Item>
   );

@@ -6,6 +6,7 @@ import { Menu, type MenuSection } from '@/components/ui/Menu';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/design/layout';
 import type { ScenarioName } from '@/dev/scenarios/scenarios';
+import { WidgetSimulator } from '@/dev/widgets/WidgetSimulator';
 import type { FakeGateways } from '@/test/fakes/createFakeGateways';
 
 import { DEV_ACTIONS_BY_SECTION } from './devActions';
@@ -62,6 +63,7 @@ export function DevPanel({ gateways, scenarioName }: DevPanelProps) {
       </Touchable>
       <Menu isOpen={openView === 'actions'} title="Development" sections={sections} onClose={closeView} />
       <ScenarioMenu isOpen={openView === 'scenarios'} currentName={scenarioName} onClose={closeView} />
+      {openView === 'widgets' && <WidgetSimulator gateways={gateways} onClose={closeView} />}
     </>
   );
 }

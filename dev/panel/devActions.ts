@@ -7,6 +7,8 @@ import type { FakeRemindersDatabase } from '@/test/fakes/FakeRemindersDatabase';
 import { WRITE_METHODS } from '@/test/fakes/RemindersFaultInjector';
 import type { Task } from '@/types/task';
 
+import { receiveWorkspace } from './receiveWorkspace';
+
 const NEW_TITLES = ['Call the plumber', 'Reply to Priya', 'Water the plants', 'Charge the bike lights'];
 
 interface DevAction {
@@ -30,6 +32,11 @@ function createFirstTaskAction(changeTask: (database: FakeRemindersDatabase, tas
     const [task] = reminders.getOpenTasks();
     if (task) changeTask(reminders.database, task);
   };
+}
+
+/** Has the same effect as turning off the list's account: its tasks are absent but not deleted. */
+function hideErrandsList({ reminders }: FakeGateways): void {
+  reminders.importState({ lists: reminders.database.lists.filter(({ id }) => id !== 'errands') });
 }
 
 function setCloudAvailable({ cloudSync, device }: FakeGateways, isAvailable: boolean): void {
@@ -64,6 +71,7 @@ export const DEV_ACTIONS_BY_SECTION: Record<string, DevAction[]> = {
       icon: 'trash',
       run: createFirstTaskAction((database, { id }) => database.deleteTask(id)),
     },
+    { label: 'Hide the Errands list', icon: 'list', run: hideErrandsList },
     {
       label: 'Revoke access',
       icon: 'lock',
@@ -71,6 +79,7 @@ export const DEV_ACTIONS_BY_SECTION: Record<string, DevAction[]> = {
     },
   ],
   Sync: [
+    { label: 'Receive a workspace from an iPad', icon: 'cloud', run: receiveWorkspace },
     { label: 'Send a push', icon: 'inbox', run: ({ push }) => push.emitMessage() },
     { label: 'Sign out of iCloud', icon: 'cloudOff', run: (gateways) => setCloudAvailable(gateways, false) },
     { label: 'Change the iCloud account', icon: 'cloud', run: ({ cloudSync }) => cloudSync.changeAccount() },

@@ -11,6 +11,9 @@ export const SAMPLE_LISTS = [
   buildList({ id: 'team', name: 'Team', color: '#64748B', accountName: 'Exchange', isWritable: false }),
 ];
 
+/** The reminders store refuses a move into or out of a shared list. */
+export const SHARED_LIST_IDS = ['moving'];
+
 export const EXTRA_LISTS = [
   buildList({ id: 'hiring', name: 'Work: Hiring', color: '#6366F1' }),
   buildList({ id: 'garden', name: 'Garden', color: '#65A30D' }),

@@ -4,7 +4,7 @@ import { encodeStoredValue } from '@/services/persistence/storedValue';
 import type { FakeRemindersState } from '@/test/fakes/FakeRemindersGateway';
 
 import { generateTasks } from './generatedTasks';
-import { EXTRA_LISTS, SAMPLE_LISTS } from './sampleLists';
+import { EXTRA_LISTS, SAMPLE_LISTS, SHARED_LIST_IDS } from './sampleLists';
 import { SAMPLE_SCOPES, simulateAnswers } from './sampleRanking';
 import { buildSampleTasks } from './sampleTasks';
 import type { Scenario } from './scenarios';
@@ -35,7 +35,7 @@ export function buildScenarioData(scenario: Scenario, now: number): ScenarioData
   ];
 
   return {
-    reminders: { lists, tasks, permissionStatus },
+    reminders: { lists, sharedListIds: SHARED_LIST_IDS, tasks, permissionStatus },
     storageItems: encodeState({
       permissionStatus,
       ...(hasFetchedTasks && { hasFetchedTasks, lists, fetchedTasks: tasks }),

@@ -22,7 +22,7 @@ export function AccessCheck() {
         icon="warning"
         tone="warning"
         title="Reminders isn’t responding"
-        text="Access is on, but the last read failed."
+        text="Access is on, but your lists couldn’t be read."
         action={{ label: 'Retry', onPress: refreshTasks }}
       />
     );

@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
-
+import { openScopeEditor } from '@/components/app/openSheet';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useServices } from '@/hooks/useServices';
 import { getSelectedLists } from '@/lib/scopes/listSelection';
 import { formatCount } from '@/lib/text/plural';
 import type { Scope } from '@/types/scope';
-
-function openListSelection({ id, kind }: Scope): void {
-  if (kind === 'workspace') router.push({ pathname: '/workspace-form', params: { scopeId: id } });
-  else router.push({ pathname: '/plan', params: { day: kind } });
-}
 
 export function ListsCheck({ scope, taskCount }: { scope: Scope; taskCount: number }) {
   const { reminders } = useServices();
@@ -36,7 +30,7 @@ export function ListsCheck({ scope, taskCount }: { scope: Scope; taskCount: numb
         tone="warning"
         title="Reminders has no lists"
         text="Create one in the Reminders app."
-        action={{ label: 'Check again', onPress: reminders.refreshTasks }}
+        action={{ label: 'Check Again', onPress: reminders.refreshTasks }}
       />
     );
   }
@@ -52,7 +46,7 @@ export function ListsCheck({ scope, taskCount }: { scope: Scope; taskCount: numb
           ? `Your lists have no tasks for ${scope.name}.`
           : `${scope.name} needs at least one list.`
       }
-      action={{ label: 'Choose lists', onPress: () => openListSelection(scope) }}
+      action={{ label: 'Choose lists', onPress: () => openScopeEditor(scope) }}
     />
   );
 }

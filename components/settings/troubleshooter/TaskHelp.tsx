@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { YStack } from 'tamagui';
 
+import { openReassess, openReschedule } from '@/components/app/openSheet';
 import { getScopePath } from '@/components/app/routes';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { RankBadge } from '@/components/ui/RankBadge';
@@ -47,18 +48,14 @@ export function TaskHelp({ scope, task }: { scope: Scope; task: Task }) {
               icon="clock"
               label="Move it to later"
               detail="Now isn’t the right time"
-              onPress={() =>
-                router.push({ pathname: '/reschedule', params: { taskIds: JSON.stringify([task.id]) } })
-              }
+              onPress={() => openReschedule([task.id])}
             />
           )}
           <Row
             icon="compare"
             label="Reassess it"
             detail="Maybe it doesn’t come first"
-            onPress={() =>
-              router.push({ pathname: '/reassess', params: { scopeId: scope.id, taskId: task.id } })
-            }
+            onPress={() => openReassess({ scopeId: scope.id, taskId: task.id })}
           />
         </RowGroup>
       </YStack>

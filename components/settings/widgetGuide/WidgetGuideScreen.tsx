@@ -15,14 +15,14 @@ import { LockScreenPreview } from './LockScreenPreview';
 
 const HOME_SCREEN_STEPS = [
   'Touch and hold the Home Screen.',
-  'Tap Edit, then Add Widget. On iOS 17, tap +.',
-  'Choose Foremost, then Today or Deadlines.',
+  'Tap +, or Edit and then Add Widget.',
+  'Pick Foremost: Today or Deadlines.',
 ];
 
 const LOCK_SCREEN_STEPS = [
   'Touch and hold the Lock Screen.',
   'Tap Customize, then Add Widgets.',
-  'Choose Foremost.',
+  'Pick Foremost.',
 ];
 
 const TIPS = [

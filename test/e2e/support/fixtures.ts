@@ -10,6 +10,8 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('console', (message) => {
       if (message.type() === 'error') pageErrors.push(message.text());
     });
+    // Without Metro's sockets, a file saved during the run cannot reload the page.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
 
     await runTest(new AppDriver(page, await context.newCDPSession(page)));
 
