@@ -10,8 +10,8 @@ import { countUtf8Bytes, truncateUtf8 } from './utf8';
 /** ActivityKit permits 4,096 bytes, including the attributes. */
 const MAX_CONTENT_BYTE_COUNT = 3_800;
 /** Tried in order. A title occurs up to three times in the content, and task ids have no fixed length. */
-const TEXT_BYTE_LIMITS = [320, 160, 80];
-const MIN_TEXT_BYTE_LIMIT = 30;
+const TEXT_BYTE_LIMITS = [320, 160, 80, 40, 20];
+const MIN_TEXT_BYTE_LIMIT = 10;
 
 /** The activity has no timeline to update a label such as "45m", so it shows today's due times as times of day. */
 function buildActivityDueLabel(task: SnapshotTask, now: number): WidgetDueLabel | null {

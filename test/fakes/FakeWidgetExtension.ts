@@ -12,14 +12,12 @@ import type {
 import type { WidgetScript } from '@/types/widgetScript';
 import type { SnapshotIndex } from '@/types/widgetSnapshot';
 
-import type { FakeLiveActivityGateway } from './FakeLiveActivityGateway';
 import type { FakeWidgetGateway } from './FakeWidgetGateway';
 
 const script: WidgetScript = bundleEntry;
 
 interface ExtensionGateways {
   widget: FakeWidgetGateway;
-  liveActivity: FakeLiveActivityGateway;
   device: Pick<DeviceGateway, 'getNow' | 'createId'>;
 }
 
@@ -55,13 +53,6 @@ export class FakeWidgetExtension {
   tapButton({ kind, payload }: WidgetButton, source: WidgetActionFile['source'] = 'widget'): void {
     const { widget, device } = this.gateways;
     widget.writeActionFile({ id: device.createId(), kind, payload, source, createdAt: device.getNow() });
-  }
-
-  /** Acts as the live activity's intent does after a tap, and again when the undo interval has elapsed. */
-  refreshActivities(): void {
-    for (const activity of this.gateways.liveActivity.activities.values()) {
-      activity.content = this.getActivityTimeline(activity.attributes.scopeId).entries[0].content;
-    }
   }
 
   private callScript<Content>(functionName: keyof WidgetScript, fileName: string): WidgetTimeline<Content> {
