@@ -56,7 +56,7 @@ export function StorageBanners() {
           title="Your iCloud account changed"
           text="Sync is paused. Do you want to add this device’s rankings and workspaces to the new account?"
           actions={[
-            { label: 'Sync with This Account', onPress: cloudSync.acceptAccountChange },
+            { label: 'Add and Sync', onPress: cloudSync.acceptAccountChange },
             { label: 'Not Now', onPress: cloudSync.declineAccountChange },
           ]}
         />

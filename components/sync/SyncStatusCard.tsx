@@ -1,3 +1,6 @@
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/Button';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -24,5 +27,10 @@ export function SyncStatusCard() {
   const action = isPaused
     ? { label: 'Sync with This Account', onPress: cloudSync.acceptAccountChange }
     : { label: 'Check Again', onPress: retrySync };
-  return <StatusCard icon="cloudOff" tone="warning" title={title} text={detail} action={action} />;
+  return (
+    <YStack gap="$sm">
+      <StatusCard icon="cloudOff" tone="warning" title={title} text={detail} />
+      <Button variant="tinted" {...action} />
+    </YStack>
+  );
 }

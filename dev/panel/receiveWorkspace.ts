@@ -19,6 +19,7 @@ export function receiveWorkspace({ cloudSync, device }: FakeGateways): void {
     deviceId: DEVICE_ID,
     writtenAt: now,
     watermarks: { [DEVICE_ID]: now },
+    restoredFrom: {},
     tables: { comparisons: [], scopes: [workspace], dayMemberships: [] },
   });
   cloudSync.cloud.setItem(getCloudKey(DEVICE_ID), encodePayload(payload));

@@ -16,7 +16,7 @@ import { listRecords, type SyncedTables } from './syncedTables';
 /** How long the records of a finished task or a past day are kept. */
 export const RETENTION_MS = 30 * DAY_MS;
 /** A tombstone must outlast the older edits that an offline device has not uploaded yet. */
-export const TOMBSTONE_RETENTION_MS = 90 * DAY_MS;
+const TOMBSTONE_RETENTION_MS = 90 * DAY_MS;
 
 export interface ExpiryInput {
   tables: SyncedTables;
@@ -38,7 +38,8 @@ export function findExpiredRecords(input: ExpiryInput): VersionedRecord[] {
 function findExpiredComparisons({ tables, openReviews, expiredTaskIds }: ExpiryInput): Comparison[] {
   const { comparisons } = tables;
   const candidates = comparisons.filter(
-    ({ winnerId, loserId }) => expiredTaskIds.has(winnerId) || expiredTaskIds.has(loserId),
+    ({ deleted, winnerId, loserId }) =>
+      !deleted && (expiredTaskIds.has(winnerId) || expiredTaskIds.has(loserId)),
   );
   if (candidates.length === 0) return [];
   const visibleComparisons = getVisibleComparisons({ comparisons, openReviews });

@@ -70,3 +70,13 @@ test('keeps a version that a relay dropped and its author holds', () => {
 
   expect(mergeOnPhone([], payloads)).toHaveLength(1);
 });
+
+test('keeps a relayed version when the backup is as new as the key that lacks it', () => {
+  const authorPayload = buildPayload('tablet', [], { tablet: 2 });
+  const relayPayload = {
+    ...buildPayload('restored', [buildVersion('tablet', 1)], { tablet: 2 }),
+    restoredFrom: { tablet: authorPayload.writtenAt },
+  };
+
+  expect(mergeOnPhone([], [relayPayload, authorPayload])).toHaveLength(1);
+});

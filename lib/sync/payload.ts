@@ -7,8 +7,10 @@ export interface Payload {
   deviceId: string;
   /** Increases with every write, so that a reader can ignore a value that arrives late. */
   writtenAt: number;
-  /** The greatest `updatedAt` that this key has ever held, by `updatedBy`. */
+  /** The greatest `updatedAt` that this key has ever held or inherited, by `updatedBy`. */
   watermarks: Record<string, number>;
+  /** For each device whose backup this device descends from, the `writtenAt` of its last write before the backup. */
+  restoredFrom: Record<string, number>;
   tables: SyncedTables;
   /** An index of `tables`. It is not encoded. */
   versionsById: ReadonlyMap<string, Version>;

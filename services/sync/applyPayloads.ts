@@ -1,6 +1,6 @@
 import { cleanUpComparisons } from '@/lib/ranking';
 import { mergeTables } from '@/lib/sync/merge';
-import { buildOwnPayload, getOwnTables, renewReleasedComparisons } from '@/lib/sync/ownPayload';
+import { buildOwnPayload, getOwnTables } from '@/lib/sync/ownPayload';
 import { findPayload, type Payload } from '@/lib/sync/payload';
 import { purgeRecords } from '@/lib/sync/purge';
 import { listRecords, mapTables, type SyncedTables } from '@/lib/sync/syncedTables';
@@ -17,28 +17,19 @@ export function applyPayloads(
 ): Payload | undefined {
   const { deviceId } = store.getState();
   const now = store.getNow();
-  const ownPayload = findPayload(payloads, deviceId);
 
   store.setState((state) => {
     const tables = mergeTables({ tables: state, payloads, deviceId, hasUnreadableKey });
     // An unreadable key may hold the older versions that a purge would expose.
     return hasUnreadableKey ? tables : purgeState(state, tables, payloads, now);
   });
-  store.setState((state) => {
-    const version = getNextVersion(store);
-    const openReviews = selectOpenReviews(state);
-    const comparisons = cleanUpComparisons(state.comparisons, version, openReviews);
-    return { comparisons: renewReleasedComparisons(comparisons, ownPayload, openReviews, version) };
-  });
+  store.setState((state) => ({
+    comparisons: cleanUpComparisons(state.comparisons, getNextVersion(store), selectOpenReviews(state)),
+  }));
 
   const state = store.getState();
-  const ownTables = getOwnTables({
-    tables: state,
-    payloads,
-    deviceId,
-    openReviews: selectOpenReviews(state),
-  });
-  return buildOwnPayload(ownTables, ownPayload, { deviceId, now });
+  const ownTables = getOwnTables({ tables: state, payloads, deviceId, reviews: state.reviews });
+  return buildOwnPayload(ownTables, findPayload(payloads, deviceId), { deviceId, now });
 }
 
 function selectUndoableIds({ undoStack, redoStack }: AppState): Set<string> {
@@ -56,11 +47,11 @@ function purgeState(
   payloads: Payload[],
   now: number,
 ): Partial<AppState> {
-  const input = { tables: mergedTables, payloads, openReviews: selectOpenReviews(state) };
+  const input = { tables: mergedTables, payloads, reviews: state.reviews };
   const { tables, reviews, finishedTasks } = purgeRecords({
     ...input,
     ownTables: getOwnTables({ ...input, deviceId: state.deviceId }),
-    reviews: state.reviews,
+    openReviews: selectOpenReviews(state),
     finishedTasks: state.finishedTasks,
     openTasksById: selectTasksById(state),
     discardedCopyRecordIds: new Set(Object.values(state.syncState.discardedCopyRecordIds).flat()),

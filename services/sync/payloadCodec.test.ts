@@ -10,6 +10,7 @@ const PAYLOAD = createPayload({
   deviceId: 'phone',
   writtenAt: 9,
   watermarks: { phone: 8 },
+  restoredFrom: { former: 3 },
   tables: {
     comparisons: [
       buildComparison('A>B', { isTie: true, source: 'widget' }),

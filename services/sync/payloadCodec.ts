@@ -14,6 +14,7 @@ const PREFIX = `${PAYLOAD_FORMAT_VERSION}:`;
 const bodySchema = z.object({
   writtenAt: timestampSchema,
   watermarks: z.record(z.string(), timestampSchema),
+  restoredFrom: z.record(z.string(), timestampSchema),
   comparisons: comparisonRowsSchema,
   scopes: z.array(scopeSchema),
   dayMemberships: z.array(dayMembershipSchema),
@@ -22,10 +23,11 @@ const bodySchema = z.object({
 export type PayloadProblem = 'newerFormat' | 'unreadablePayload';
 
 /** Returns `<format version>:<compressed JSON>`. */
-export function encodePayload({ writtenAt, watermarks, tables }: Payload): string {
+export function encodePayload({ writtenAt, watermarks, restoredFrom, tables }: Payload): string {
   const body: z.infer<typeof bodySchema> = {
     writtenAt,
     watermarks,
+    restoredFrom,
     comparisons: packComparisons(tables.comparisons),
     scopes: tables.scopes,
     dayMemberships: tables.dayMemberships,
@@ -41,9 +43,9 @@ export function decodePayload(deviceId: string, text: string): Payload | Payload
   }
   try {
     const body = bodySchema.parse(JSON.parse(decompressText(text.slice(PREFIX.length))));
-    const { writtenAt, watermarks, scopes, dayMemberships } = body;
-    const tables = { comparisons: unpackComparisons(body.comparisons), scopes, dayMemberships };
-    return createPayload({ deviceId, writtenAt, watermarks, tables });
+    const { comparisons, scopes, dayMemberships, ...header } = body;
+    const tables = { comparisons: unpackComparisons(comparisons), scopes, dayMemberships };
+    return createPayload({ deviceId, ...header, tables });
   } catch {
     return 'unreadablePayload';
   }

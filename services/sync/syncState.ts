@@ -2,13 +2,12 @@ import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import pickBy from 'lodash/pickBy';
 
-import { TOMBSTONE_RETENTION_MS } from '@/lib/sync/expiry';
-import { isWithheld } from '@/lib/sync/ownPayload';
+import { buildRestoredPayload } from '@/lib/sync/ownPayload';
 import type { AppState, AppStore } from '@/stores/appStore';
-import { selectOpenReviews } from '@/stores/selectors/scopes';
 import type { SyncState } from '@/types/syncState';
 
 import { type CopiesByDeviceId, decodeCopies, getCopyTexts } from './cloudCopies';
+import { encodePayload } from './payloadCodec';
 
 /** Leaves the store untouched when no value differs, so that an idle sync saves nothing. */
 export function updateSyncState(store: AppStore, changes: Partial<SyncState>): void {
@@ -29,17 +28,18 @@ export function storeCopies(store: AppStore, copies: CopiesByDeviceId): void {
   });
 }
 
-/** Discards copies that iCloud may not hold. Their records stay in the tables, and this device relays them. */
-function discardCopies(store: AppStore, isDiscarded: (deviceId: string) => boolean): void {
+/** Removes and returns copies that iCloud may not hold. Their records stay in the tables, to be relayed. */
+function discardCopies(store: AppStore, isDiscarded: (deviceId: string) => boolean): CopiesByDeviceId {
   const { copies, discardedCopyRecordIds } = store.getState().syncState;
+  const discardedCopies = decodeCopies(pickBy(copies, (_, id) => isDiscarded(id)));
   const recordIds = { ...discardedCopyRecordIds };
-  for (const [deviceId, { payload }] of decodeCopies(pickBy(copies, (_, id) => isDiscarded(id)))) {
+  for (const [deviceId, { payload }] of discardedCopies)
     recordIds[deviceId] = [...payload.versionsById.keys()];
-  }
   updateSyncState(store, {
     copies: omitBy(copies, (_, id) => isDiscarded(id)),
     discardedCopyRecordIds: recordIds,
   });
+  return discardedCopies;
 }
 
 /** Takes over a state that another device saved, which is the case after a backup is restored. */
@@ -50,23 +50,10 @@ export function adoptSyncState(store: AppStore): void {
   if (formerDeviceId === deviceId) return;
 
   // The former device's copy of its own key shows what it queued, not what iCloud received.
-  discardCopies(store, (id) => id === formerDeviceId);
-  adoptReviewAnswers(store, formerDeviceId);
-}
-
-/** No key holds the answers of an open review, so the merge keeps them only as this device's own records. */
-function adoptReviewAnswers(store: AppStore, formerDeviceId: string): void {
+  const formerCopy = discardCopies(store, (id) => id === formerDeviceId).get(formerDeviceId);
   const state = store.getState();
-  const openReviews = selectOpenReviews(state);
-  // An older answer may have been deleted since the backup, and its tombstone purged.
-  const minUpdatedAt = store.getNow() - TOMBSTONE_RETENTION_MS;
-  store.setState({
-    comparisons: state.comparisons.map((comparison) =>
-      isWithheld(comparison, formerDeviceId, openReviews) && comparison.updatedAt > minUpdatedAt
-        ? { ...comparison, deviceId: state.deviceId, updatedBy: state.deviceId }
-        : comparison,
-    ),
-  });
+  const payload = buildRestoredPayload(state, formerCopy?.payload, { deviceId, formerDeviceId });
+  updateSyncState(store, { copies: { ...state.syncState.copies, [deviceId]: encodePayload(payload) } });
 }
 
 export function acceptAccount(store: AppStore): void {

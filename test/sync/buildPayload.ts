@@ -12,5 +12,11 @@ export function buildPayload(
   comparisons: Comparison[],
   watermarks = { [deviceId]: Math.max(0, ...comparisons.map(({ updatedAt }) => updatedAt)) },
 ): Payload {
-  return createPayload({ deviceId, writtenAt: 1, watermarks, tables: buildSyncedTables({ comparisons }) });
+  return createPayload({
+    deviceId,
+    writtenAt: 1,
+    watermarks,
+    restoredFrom: {},
+    tables: buildSyncedTables({ comparisons }),
+  });
 }
