@@ -5,10 +5,10 @@ import { View } from 'tamagui';
 import { TaskChips } from '@/components/tasks/TaskChips';
 import { Appear } from '@/components/ui/Appear';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { FADE_DURATION_MS } from '@/constants/design/motion';
+import { MAX_FONT_SCALE } from '@/constants/design/typography';
 import { getDisplayTitle } from '@/lib/tasks/title';
 import type { Task } from '@/types/task';
 
@@ -51,13 +51,25 @@ export function Choice({ task, badge, impliedDate, isDense, previousWinner, onPr
         accessibilityHint="Picks this task as more important"
         onPress={onPress}
       >
+        {badge && (
+          <View
+            position="absolute"
+            top={-7}
+            left={14}
+            paddingHorizontal={7}
+            borderRadius="$full"
+            backgroundColor="$buttonBackground"
+          >
+            <Text variant="chip" color="$onAccentColor" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+              {badge}
+            </Text>
+          </View>
+        )}
         <Appear key={task.id} style={{ gap: isDense ? 3 : 6 }}>
           <Text testID="choice-title" {...titleProps}>
             {getDisplayTitle(task)}
           </Text>
-          <TaskChips task={task} surface="accent" impliedDate={impliedDate}>
-            {badge && <Chip label={badge} tone="accent" surface="accent" />}
-          </TaskChips>
+          <TaskChips task={task} surface="accent" impliedDate={impliedDate} isSingleLine />
         </Appear>
       </Touchable>
       <TaskMenuButton task={task} />

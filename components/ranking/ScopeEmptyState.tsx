@@ -25,14 +25,17 @@ export function ScopeEmptyState({ scope }: { scope: Scope }) {
 
   if (!hasFetchedTasks && !hasRefreshFailed) return <RankingSkeleton />;
   if (!hasFetchedTasks || hasRows) return <EmptyState {...content} />;
+
+  const isTodayFinished = scope.kind === 'today' && content.tone === 'success';
+  const scopeToPlan = isTodayFinished ? ({ id: 'tomorrow', kind: 'tomorrow' } as const) : scope;
   return (
     <View minHeight={windowHeight * BODY_HEIGHT_RATIO}>
       <EmptyState
         {...content}
         action={{ label: 'New Reminder', icon: 'plus', onPress: () => openNewReminder(scope.id) }}
         secondaryAction={{
-          label: scope.kind === 'workspace' ? 'Choose lists' : `Plan ${scope.kind}`,
-          onPress: () => openScopeEditor(scope),
+          label: scope.kind === 'workspace' ? 'Choose lists' : `Plan ${scopeToPlan.kind}`,
+          onPress: () => openScopeEditor(scopeToPlan),
         }}
       />
     </View>

@@ -100,21 +100,21 @@ export function TopTaskCard({ scope, task, beatenCount }: TopTaskCardProps) {
 
       <XStack alignItems="center" gap="$sm">
         <Touchable
-          flexShrink={2}
+          flexShrink={1}
           accessibilityHint="Moves the task to another list"
           onPress={() => (isWritable ? openTaskMenu(task.id, 'lists') : openTask(task.id))}
         >
           <ListChip listId={task.listId} surface="gradient" />
         </Touchable>
         <Touchable
-          flexShrink={1}
+          maxWidth="58%"
           accessibilityHint="Reschedules the task"
           onPress={() => (isWritable ? openReschedule([task.id]) : openTask(task.id))}
         >
           {task.dueAt === null ? (
             <Chip label="No date" icon="calendar" surface="gradient" />
           ) : (
-            <DueChip due={task} surface="gradient" />
+            <DueChip due={{ dueAt: task.dueAt, hasTime: task.hasTime }} surface="gradient" />
           )}
         </Touchable>
         <View marginLeft="auto">

@@ -31,7 +31,7 @@ export function selectEmptyStateContent(state: AppState, scope: Scope): EmptySta
       icon: 'checkCircle',
       tone: 'success',
       title: scope.kind === 'workspace' ? 'All done' : `All done for ${scope.kind}`,
-      text: `You finished ${formatCount(completedCount, 'task')}. Enjoy the rest of your day.`,
+      text: `You finished ${formatCount(completedCount, 'task')}.\nEnjoy the rest of your day.`,
     };
   }
   if (laterTasks.length + upcomingTasks.length > 0) {

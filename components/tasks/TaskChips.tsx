@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react';
 import { XStack } from 'tamagui';
 
 import type { ChipSurface } from '@/components/ui/Chip';
@@ -7,21 +6,21 @@ import type { Task } from '@/types/task';
 import { DueChip } from './DueChip';
 import { ListChip } from './ListChip';
 
-interface TaskChipsProps extends PropsWithChildren {
+interface TaskChipsProps {
   task: Task;
   surface?: ChipSurface;
   /** The date of the day on screen. A date-only due date on that date is not repeated on every task. */
   impliedDate?: string | null;
+  /** Truncates the list name instead of wrapping. */
+  isSingleLine?: boolean;
 }
 
-/** One line of chips. The list name is truncated first, because the due date matters more to a decision. */
-export function TaskChips({ task, surface, impliedDate, children }: TaskChipsProps) {
+export function TaskChips({ task, surface, impliedDate, isSingleLine = false }: TaskChipsProps) {
   return (
-    <XStack gap={6}>
-      {children && <XStack>{children}</XStack>}
+    <XStack columnGap={6} rowGap="$xs" flexWrap={isSingleLine ? 'nowrap' : 'wrap'}>
       <ListChip listId={task.listId} surface={surface} />
       {task.dueAt !== null && task.dueAt !== impliedDate && (
-        <XStack maxWidth="70%">
+        <XStack maxWidth={isSingleLine ? '70%' : '100%'}>
           <DueChip due={task} surface={surface} />
         </XStack>
       )}

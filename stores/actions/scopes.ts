@@ -76,10 +76,10 @@ export function setPriorityCount(store: AppStore, scopeId: string, k: number): v
   });
 }
 
+/** Shows no toast, because it would cover the fourth choice. */
 export function setChoiceCount(store: AppStore, scopeId: string, choiceCount: Scope['choiceCount']): void {
   commitChange(store, {
     actionName: 'Choices',
-    message: `Comparing ${choiceCount === 4 ? 'four' : 'two'} at a time`,
     tables: { scopes: updateScope(store.getState().scopes, scopeId, () => ({ choiceCount })) },
   });
 }

@@ -95,8 +95,8 @@ test('labels the pair when a task from another app unconfirms #1', async () => {
   gateways.reminders.putTask(buildTodayTasks(['C'])[0]);
   await advanceTime(SETTLE_DURATION_MS);
 
-  expect(screen.getAllByTestId('choice')[0]).toHaveTextContent(/^ALeading/);
-  expect(screen.getAllByTestId('choice')[1]).toHaveTextContent(/^CNew/);
+  expect(screen.getAllByTestId('choice')[0]).toHaveTextContent(/^LeadingA/);
+  expect(screen.getAllByTestId('choice')[1]).toHaveTextContent(/^NewC/);
 });
 
 test('makes the last task #1 from its menu', async () => {

@@ -19,9 +19,9 @@ test('Today with a confirmed #1', async ({ app, page }) => {
 test('Today with its top 3', async ({ app, page }) => {
   await app.openScenario('ranked');
   await app.pressButton('Start focus session');
-  await app.pressButton('Complete Return the library books');
+  await app.pressButton('Complete File the quarterly tax return');
   await app.captureScreen('today-ranked', ALL_DEVICES);
-  await app.dragRow(page.getByText('Book the dentist'), 'left');
+  await app.dragRow(page.getByText('Fix the leaking kitchen tap'), 'left');
   await app.captureScreen('today-swipe');
 });
 
