@@ -10,7 +10,7 @@ interface DueChipProps {
   /** Pass the task itself to mark a repeating one. */
   due: DueDate & Partial<Pick<Task, 'recurrence'>>;
   surface?: ChipSurface;
-  /** Shows "Yesterday, 5:00 PM" instead of "1 day overdue". */
+  /** For a form: shows "Yesterday, 5:00 PM" instead of "1 day overdue", and no repeat mark. */
   isDetailed?: boolean;
 }
 
@@ -31,7 +31,7 @@ export function DueChip({ due, surface, isDetailed = false }: DueChipProps) {
       {...getAppearance(due, now)}
       label={formatLabel(due, now, dateFormat)}
       surface={surface}
-      trailingIcon={due.recurrence ? 'repeat' : undefined}
+      trailingIcon={due.recurrence && !isDetailed ? 'repeat' : undefined}
     />
   );
 }

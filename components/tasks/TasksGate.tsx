@@ -10,15 +10,21 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 /** Shows a loading sheet until the first fetch, before which every task and list would look deleted. */
 export function TasksGate({ title, children }: { title: string; children: ReactNode }) {
   const hasFetchedTasks = useAppSelector((state) => state.hasFetchedTasks);
+  const hasRefreshFailed = useAppSelector((state) => state.hasRefreshFailed);
   if (hasFetchedTasks) return children;
 
   return (
     <Sheet title={title} leftAction={{ label: 'Cancel', onPress: router.back }}>
-      <RemindersBanners />
-      <YStack accessible role="progressbar" aria-label="Loading your reminders" gap="$lg">
-        <Skeleton height={128} radius="card" />
-        <Skeleton height={152} radius="card" />
-      </YStack>
+      {hasRefreshFailed ? (
+        <YStack gap="$md">
+          <RemindersBanners />
+        </YStack>
+      ) : (
+        <YStack accessible role="progressbar" aria-label="Loading your reminders" gap="$lg">
+          <Skeleton height={128} radius="card" />
+          <Skeleton height={152} radius="card" />
+        </YStack>
+      )}
     </Sheet>
   );
 }

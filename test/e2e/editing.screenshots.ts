@@ -1,0 +1,70 @@
+import { ALL_DEVICES } from './support/AppDriver';
+import { test } from './support/fixtures';
+
+const TASK_PATH = '/task?taskId=file-the-quarterly-tax-return';
+const LONG_TITLE = 'Ask the building manager about the 🔑 spare keys, the parking permit and the elevator. '
+  .repeat(3)
+  .slice(0, 200);
+
+function getReschedulePath(taskIds: string[]): string {
+  return `/reschedule?taskIds=${encodeURIComponent(JSON.stringify(taskIds))}`;
+}
+
+test('task detail', async ({ app }) => {
+  await app.openScenario('ranked', TASK_PATH);
+  await app.captureScreen('task', ALL_DEVICES);
+  await app.pressButton(/^List/);
+  await app.captureScreen('task-list-menu');
+  await app.pressMenuItem('Cancel');
+  await app.pressButton(/^Repeat/);
+  await app.captureScreen('task-repeat-menu');
+  await app.pressMenuItem('Cancel');
+  await app.pressButton('Delete reminder');
+  await app.captureScreen('task-delete');
+});
+
+test('task detail while typing', async ({ app, page }) => {
+  await app.openScenario('ranked', TASK_PATH);
+  await page.getByLabel('Title').fill('');
+  await app.captureScreen('task-blank-title');
+  await page.getByLabel('Title').fill(LONG_TITLE);
+  await app.captureScreen('task-long-title', ['phone', 'smallPhone']);
+  await app.runDevAction('Delete the first reminder');
+  await page.getByText('Save as new reminder').waitFor();
+  await app.captureScreen('task-recover-text');
+});
+
+test('task that cannot be edited', async ({ app, page }) => {
+  await app.openScenario('ranked', '/task?taskId=read-the-new-travel-policy');
+  await app.captureScreen('task-read-only');
+  await app.openScenario('ranked', TASK_PATH);
+  await app.runDevAction('Delete the first reminder');
+  await page.getByText('This reminder was deleted').waitFor();
+  await app.captureScreen('task-deleted');
+  await app.openScenario('ranked', '/task?taskId=unknown');
+  await app.captureScreen('task-not-found');
+  await app.openScenario('unavailable', TASK_PATH);
+  await app.captureScreen('task-loading');
+});
+
+test('New Reminder', async ({ app, page }) => {
+  await app.openScenario('ranked', '/new-reminder?scopeId=today');
+  await app.captureScreen('new-reminder', ALL_DEVICES);
+  await app.pressButton('Add');
+  await app.captureScreen('new-reminder-error');
+  await page.getByLabel('Title').fill('Call the plumber');
+  await app.pressButton('Cancel');
+  await app.captureScreen('new-reminder-discard');
+});
+
+test('reschedule', async ({ app }) => {
+  await app.openScenario('ranked', getReschedulePath(['prepare-the-kickoff-slides']));
+  await app.captureScreen('reschedule', ALL_DEVICES);
+  await app.pressButton(/^Time/);
+  await app.captureScreen('reschedule-time');
+  await app.openScenario(
+    'ranked',
+    getReschedulePath(['take-out-the-recycling', 'file-the-quarterly-tax-return']),
+  );
+  await app.captureScreen('reschedule-several-repeating');
+});

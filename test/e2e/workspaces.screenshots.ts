@@ -1,0 +1,23 @@
+import { ALL_DEVICES } from './support/AppDriver';
+import { test } from './support/fixtures';
+
+const LONG_PRESS_MS = 800;
+
+test('workspaces', async ({ app, page }) => {
+  await app.openScenario('ranked', '/workspaces');
+  await app.captureScreen('workspaces', ALL_DEVICES);
+  await page.getByText('Client work').click({ delay: LONG_PRESS_MS });
+  await app.captureScreen('workspaces-menu');
+  await app.pressMenuItem('Edit workspace');
+  await app.captureScreen('workspace-form', ALL_DEVICES);
+  await app.pressButton('Delete workspace');
+  await app.captureScreen('workspace-delete');
+});
+
+test('the first workspace', async ({ app }) => {
+  await app.openScenario('unranked', '/workspaces');
+  await app.captureScreen('workspaces-empty');
+  await app.pressButton('New workspace');
+  await app.pressButton('Save');
+  await app.captureScreen('workspace-form-errors');
+});
