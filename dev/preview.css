@@ -13,6 +13,10 @@ textarea {
   field-sizing: content;
 }
 
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 /* The browser presents a sheet route as a full page. */
 [data-testid='sheet'] {
   margin-top: calc(env(safe-area-inset-top) + 10px) !important;

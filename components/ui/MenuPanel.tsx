@@ -27,38 +27,35 @@ function MenuPanelContent({ title, sections, onSelect, onCancel }: MenuPanelProp
   const visibleSections = sections.filter((section) => section.items.length > 0);
 
   return (
-    <YStack width="100%" maxWidth={MAX_WIDTH} flexShrink={1} gap="$sm">
-      <Card flexShrink={1} borderRadius="$sheet" overflow="hidden">
-        {title !== undefined && (
-          <>
-            <Heading variant="row" marginHorizontal="$lg" marginVertical={14} numberOfLines={2}>
-              {title}
-            </Heading>
-            <Divider />
-          </>
-        )}
-        <ScrollView alwaysBounceVertical={false}>
-          {visibleSections.map((section, sectionIndex) => (
-            <Fragment key={sectionIndex}>
-              {sectionIndex > 0 && <Divider />}
-              <YStack paddingVertical="$xs">
-                {section.title !== undefined && (
-                  <Heading variant="section" marginHorizontal="$lg" marginTop={10} marginBottom={2}>
-                    {section.title}
-                  </Heading>
-                )}
-                {section.items.map((item, itemIndex) => (
-                  <MenuRow key={itemIndex} {...item} onPress={() => onSelect(item)} />
-                ))}
-              </YStack>
-            </Fragment>
-          ))}
-        </ScrollView>
-      </Card>
-      <Card borderRadius="$sheet">
-        <Button label="Cancel" variant="tinted" backgroundColor="transparent" onPress={onCancel} />
-      </Card>
-    </YStack>
+    <Card width="100%" maxWidth={MAX_WIDTH} flexShrink={1} borderRadius="$sheet" overflow="hidden">
+      {title !== undefined && (
+        <>
+          <Heading variant="row" marginHorizontal="$lg" marginVertical={14} numberOfLines={2}>
+            {title}
+          </Heading>
+          <Divider />
+        </>
+      )}
+      <ScrollView alwaysBounceVertical={false}>
+        {visibleSections.map((section, sectionIndex) => (
+          <Fragment key={sectionIndex}>
+            {sectionIndex > 0 && <Divider />}
+            <YStack paddingVertical="$xs">
+              {section.title !== undefined && (
+                <Heading variant="section" marginHorizontal="$lg" marginTop={10} marginBottom={2}>
+                  {section.title}
+                </Heading>
+              )}
+              {section.items.map((item, itemIndex) => (
+                <MenuRow key={itemIndex} {...item} onPress={() => onSelect(item)} />
+              ))}
+            </YStack>
+          </Fragment>
+        ))}
+      </ScrollView>
+      <Divider />
+      <Button label="Cancel" variant="tinted" backgroundColor="transparent" onPress={onCancel} />
+    </Card>
   );
 }
 

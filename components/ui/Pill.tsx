@@ -22,6 +22,7 @@ export function Pill({ label, icon, isActive = false, ...touchableProps }: PillP
         justifyContent="center"
         gap={6}
         paddingHorizontal="$md"
+        paddingVertical="$xs"
         borderRadius="$full"
         borderWidth={1}
         borderColor={isActive ? '$accentColor' : '$borderColor'}

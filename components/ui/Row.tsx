@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from './Icon';
@@ -6,6 +7,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const FRAME = { minHeight: 50, alignItems: 'center', gap: '$md', paddingHorizontal: 14 } as const;
+
+const MIN_DETAIL_WIDTH = 104;
 
 export interface RowProps {
   label: string;
@@ -21,25 +24,31 @@ export interface RowProps {
 }
 
 export function Row({ label, detail, icon, leading, value, onPress, isDisabled }: RowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} size={18} color="$captionColor" />}
-      <YStack flexGrow={1} flexShrink={1} gap={1} paddingVertical="$md">
-        <Text variant={detail === undefined ? 'body' : 'row'}>{label}</Text>
-        {detail !== undefined && <Text variant="caption">{detail}</Text>}
-      </YStack>
-      {value !== undefined && (
-        <XStack maxWidth="58%" alignItems="center">
-          {typeof value === 'string' ? (
-            <Text color="$captionColor" textAlign="right" flexShrink={1}>
-              {value}
-            </Text>
-          ) : (
-            value
-          )}
-        </XStack>
-      )}
+      {/* The value wraps below the label when both do not fit, as with large text. */}
+      <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap="$md" paddingVertical={9}>
+        <YStack
+          flexGrow={1}
+          flexShrink={1}
+          flexBasis={detail === undefined ? 'auto' : MIN_DETAIL_WIDTH * fontScale}
+          gap={1}
+          paddingVertical={3}
+        >
+          <Text variant={detail === undefined ? 'body' : 'row'}>{label}</Text>
+          {detail !== undefined && <Text variant="caption">{detail}</Text>}
+        </YStack>
+        {typeof value === 'string' ? (
+          <Text color="$captionColor" flexShrink={1}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </XStack>
     </>
   );
 

@@ -33,7 +33,12 @@ export function ScreenHeader({ title, eyebrow, subtitle, back, actions }: Screen
           onPress={back.onPress}
         >
           <Icon name="chevronLeft" size={24} color="$accentColor" />
-          <Text variant="button" fontFamily="$medium" color="$accentColor">
+          <Text
+            variant="button"
+            fontFamily="$medium"
+            color="$accentColor"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          >
             {back.label}
           </Text>
         </Touchable>
@@ -41,7 +46,12 @@ export function ScreenHeader({ title, eyebrow, subtitle, back, actions }: Screen
       <XStack alignItems="flex-end" gap="$xs">
         <YStack flex={1} paddingVertical={2}>
           {eyebrow !== undefined && (
-            <Text variant="label" color="$captionColor" numberOfLines={1}>
+            <Text
+              variant="label"
+              color="$captionColor"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               {eyebrow}
             </Text>
           )}

@@ -20,7 +20,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   }
 
   return (
-    <XStack alignItems="center">
+    <XStack alignItems="center" marginVertical={-6}>
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}

@@ -45,7 +45,7 @@ export function buildHealthSections(store: AppStore, report: HealthReport, now: 
           deleteTaskLosses(store, finding.task.id),
         ),
       ),
-      healthyStatus: { title: 'Nothing buried', text: 'No urgent task is held down by an old answer.' },
+      healthyStatus: { title: 'Nothing buried', text: 'No old answer hides an urgent task.' },
     },
     {
       title: 'Weak top candidates',
@@ -60,7 +60,7 @@ export function buildHealthSections(store: AppStore, report: HealthReport, now: 
           },
         ),
       ),
-      healthyStatus: { title: 'No weak #1', text: 'No top task rests on old or undecided answers.' },
+      healthyStatus: { title: 'No weak #1', text: 'None rests on old answers or ties.' },
     },
   ];
 }

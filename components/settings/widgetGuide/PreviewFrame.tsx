@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { GRADIENTS } from '@/constants/design/colors';
 
 /** A preview is an illustration of fixed size, so its text ignores Dynamic Type. */
-export const PreviewText = styled(Text, { allowFontScaling: false, numberOfLines: 2 });
+export const PreviewText = styled(Text, { allowFontScaling: false });
 
 interface PreviewFrameProps {
   /** The accessible description of the illustration. */

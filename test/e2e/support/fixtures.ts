@@ -3,8 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 
 /** Adds the `app` fixture, which fails the test when the page throws or logs an error. */
-export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page, context }, runTest) => {
+export const test = baseTest.extend<{ app: AppDriver; allowsPageErrors: boolean }>({
+  allowsPageErrors: [false, { option: true }],
+  app: async ({ page, context, allowsPageErrors }, runTest) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
     page.on('console', (message) => {
@@ -15,6 +16,6 @@ export const test = baseTest.extend<{ app: AppDriver }>({
 
     await runTest(new AppDriver(page, await context.newCDPSession(page)));
 
-    expect(pageErrors).toEqual([]);
+    if (!allowsPageErrors) expect(pageErrors).toEqual([]);
   },
 });
