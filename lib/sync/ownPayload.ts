@@ -1,15 +1,15 @@
-import type { Review } from '@/types/review';
+import { isInOpenReview } from '@/lib/ranking';
+import type { OpenReview } from '@/types/review';
 import type { Version } from '@/types/versionedRecord';
 
 import { coversVersion, createPayload, findPayload, holdsVersion, type Payload } from './payload';
-import { isOpenReviewAnswer } from './reviewAnswers';
 import { filterTables, listRecords, type SyncedTables } from './syncedTables';
 
 interface OwnershipInput {
   tables: SyncedTables;
   payloads: Payload[];
   deviceId: string;
-  reviews: Review[];
+  openReviews: OpenReview[];
 }
 
 /**
@@ -17,7 +17,7 @@ interface OwnershipInput {
  * after a restore or an account change. Once it relays for an author, it holds every version that the author's
  * own key lacks, because its watermark would retire any that it left out.
  */
-export function getOwnTables({ tables, payloads, deviceId, reviews }: OwnershipInput): SyncedTables {
+export function getOwnTables({ tables, payloads, deviceId, openReviews }: OwnershipInput): SyncedTables {
   const authorIds = new Set(Object.keys(findPayload(payloads, deviceId)?.watermarks ?? {}));
   for (const record of listRecords(tables)) {
     // Today and Tomorrow have `updatedAt` 0 until they are edited.
@@ -25,8 +25,10 @@ export function getOwnTables({ tables, payloads, deviceId, reviews }: OwnershipI
     if (needsRelay) authorIds.add(record.updatedBy);
   }
 
+  // The answers that this device gave in an open review stay local.
   const comparisons = tables.comparisons.filter(
-    (comparison) => !isOpenReviewAnswer(comparison, reviews, deviceId),
+    (comparison) =>
+      comparison.deleted || comparison.deviceId !== deviceId || !isInOpenReview(comparison, openReviews),
   );
   return filterTables(
     { ...tables, comparisons },

@@ -4,7 +4,7 @@ import { FIELD_SCHEMAS, type PersistedField } from './persistedFields';
 import { decodeStoredValue, STORAGE_FORMAT_VERSION } from './storedValue';
 
 /** What storage holds for one field. */
-export interface StoredField {
+interface StoredField {
   field: PersistedField;
   /** The key to which this version of the app saves the field. */
   key: string;
@@ -21,7 +21,7 @@ export function getStorageKey(field: PersistedField): string {
 
 /** Rejects when storage cannot be read, so that a failed read is never mistaken for an empty value. */
 export async function readStoredField(
-  storage: Pick<StorageGateway, 'getItem'>,
+  storage: StorageGateway,
   field: PersistedField,
   key = getStorageKey(field),
 ): Promise<StoredField> {
@@ -39,11 +39,7 @@ export async function readStoredField(
 }
 
 /** Returns the first backup key of `key` that is unused or already holds `text`. */
-async function findBackupKey(
-  storage: Pick<StorageGateway, 'getItem'>,
-  key: string,
-  text: string,
-): Promise<string> {
+async function findBackupKey(storage: StorageGateway, key: string, text: string): Promise<string> {
   for (let index = 1; ; index += 1) {
     const backupKey = `${key}.backup.${index}`;
     const backupText = await storage.getItem(backupKey);

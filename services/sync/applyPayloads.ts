@@ -13,7 +13,7 @@ import { getNextVersion } from '@/stores/selectors/timestamps';
 export function applyPayloads(
   store: AppStore,
   payloads: Payload[],
-  hasUnreadableKey: boolean,
+  { hasUnreadableKey }: { hasUnreadableKey: boolean },
 ): Payload | undefined {
   const { deviceId } = store.getState();
   const now = store.getNow();
@@ -28,7 +28,12 @@ export function applyPayloads(
   }));
 
   const state = store.getState();
-  const ownTables = getOwnTables({ tables: state, payloads, deviceId, reviews: state.reviews });
+  const ownTables = getOwnTables({
+    tables: state,
+    payloads,
+    deviceId,
+    openReviews: selectOpenReviews(state),
+  });
   return buildOwnPayload(ownTables, findPayload(payloads, deviceId), { deviceId, now });
 }
 
@@ -47,11 +52,11 @@ function purgeState(
   payloads: Payload[],
   now: number,
 ): Partial<AppState> {
-  const input = { tables: mergedTables, payloads, reviews: state.reviews };
+  const input = { tables: mergedTables, payloads, openReviews: selectOpenReviews(state) };
   const { tables, reviews, finishedTasks } = purgeRecords({
     ...input,
     ownTables: getOwnTables({ ...input, deviceId: state.deviceId }),
-    openReviews: selectOpenReviews(state),
+    reviews: state.reviews,
     finishedTasks: state.finishedTasks,
     openTasksById: selectTasksById(state),
     discardedCopyRecordIds: new Set(Object.values(state.syncState.discardedCopyRecordIds).flat()),

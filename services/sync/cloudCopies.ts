@@ -5,7 +5,7 @@ import { decodePayload, type PayloadProblem } from './payloadCodec';
 const KEY_PREFIX = 'device.';
 
 /** A readable value of one device's cloud key. */
-export interface CloudCopy {
+interface CloudCopy {
   text: string;
   payload: Payload;
 }
@@ -47,6 +47,10 @@ export function updateCopies(
 
 export function decodeCopies(textsByDeviceId: Record<string, string>): CopiesByDeviceId {
   return updateCopies(new Map(), textsByDeviceId).copies;
+}
+
+export function getPayloads(copies: CopiesByDeviceId): Payload[] {
+  return [...copies.values()].map(({ payload }) => payload);
 }
 
 export function getCopyTexts(copies: CopiesByDeviceId): Record<string, string> {

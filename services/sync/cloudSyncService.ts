@@ -10,9 +10,8 @@ import type { AppStore } from '@/stores/appStore';
 import { createSyncRunner } from './syncRunner';
 import { acceptAccount, adoptSyncState, updateSyncState } from './syncState';
 
-/** Longer than the pause between two answers, so that a run of answers is compressed and written once. */
+/** Longer than the pause between two answers, so that compression never interrupts a run of answers. */
 export const SYNC_DELAY_MS = 5_000;
-const MAX_SYNC_DELAY_MS = 60_000;
 
 export function createCloudSyncService(
   store: AppStore,
@@ -23,7 +22,7 @@ export function createCloudSyncService(
   let unsubscribeFunctions: (() => void)[] = [];
   const runner = createSyncRunner(store, gateways.cloudSync, () => !isRunning);
   const runSerialSync = createSerialRunner(runner.runSync);
-  const scheduleSync = debounce(syncNow, SYNC_DELAY_MS, { maxWait: MAX_SYNC_DELAY_MS });
+  const scheduleSync = debounce(syncNow, SYNC_DELAY_MS);
 
   /** Resolves after a sync that started after the call. */
   function syncNow(): Promise<void> {

@@ -9,11 +9,12 @@ import {
   type CopiesByDeviceId,
   decodeCopies,
   getCloudKey,
+  getPayloads,
   getTextsByDeviceId,
   updateCopies,
 } from './cloudCopies';
 import { encodePayload } from './payloadCodec';
-import { isOtherAccount, storeCopies, updateSyncState } from './syncState';
+import { detectAccountChange, storeCopies } from './syncState';
 
 /** When a sync has several problems, the user sees the first of these. */
 const PROBLEMS_BY_PRIORITY: SyncProblem[] = [
@@ -28,8 +29,6 @@ export function createSyncRunner(store: AppStore, cloudSync: CloudSyncGateway, i
   /** `syncState.copies`, decoded. */
   let cachedCopies: CopiesByDeviceId | null = null;
   let isQuotaExceeded = false;
-
-  const isPaused = () => isSyncPaused(store.getState().syncState);
 
   function getCopies(): CopiesByDeviceId {
     const { copies } = store.getState().syncState;
@@ -57,6 +56,30 @@ export function createSyncRunner(store: AppStore, cloudSync: CloudSyncGateway, i
     return result !== null;
   }
 
+  /** Sends and receives nothing. The stored copies still let the store clean up and purge. */
+  function syncLocally(): SyncProblem[] {
+    applyPayloads(store, getPayloads(getCopies()), { hasUnreadableKey: false });
+    return [];
+  }
+
+  async function syncWithCloud(cloudTexts: Record<string, string>): Promise<SyncProblem[]> {
+    detectAccountChange(store, Object.keys(cloudTexts));
+    const { deviceId, syncState } = store.getState();
+    if (isSyncPaused(syncState)) return syncLocally();
+
+    const { copies, problemsByDeviceId } = updateCopies(getCopies(), cloudTexts);
+    const ownKeyProblem = problemsByDeviceId.get(deviceId);
+    // The upload repairs this device's own key, unless a newer version of the app wrote it.
+    if (ownKeyProblem === 'unreadablePayload') problemsByDeviceId.delete(deviceId);
+    const problems = [...problemsByDeviceId.values()];
+
+    setCopies(copies);
+    const ownPayload = applyPayloads(store, getPayloads(copies), { hasUnreadableKey: problems.length > 0 });
+    if (!ownPayload || ownKeyProblem === 'newerFormat') return problems;
+    const isAvailable = await uploadPayload(ownPayload, cloudTexts[deviceId]);
+    return isAvailable ? problems : ['unavailable'];
+  }
+
   async function runSync(): Promise<void> {
     if (isStopped()) return;
     const [isAvailable, items] = await Promise.all([
@@ -65,28 +88,10 @@ export function createSyncRunner(store: AppStore, cloudSync: CloudSyncGateway, i
     ]);
     if (isStopped()) return;
 
-    const { deviceId } = store.getState();
-    const cloudTexts = getTextsByDeviceId(items ?? {});
-    if (!isPaused() && items) {
-      const hasAccountChanged = isOtherAccount(store.getState(), Object.keys(cloudTexts));
-      updateSyncState(store, { accountChange: hasAccountChanged ? 'unanswered' : null });
-    }
-
-    // Without a usable read, the stored copies still let the store clean up and purge.
-    const { copies, problemsByDeviceId } = updateCopies(getCopies(), isPaused() ? {} : cloudTexts);
-    // The upload below repairs this device's own key.
-    if (problemsByDeviceId.get(deviceId) === 'unreadablePayload') problemsByDeviceId.delete(deviceId);
-    setCopies(copies);
-    const payloads = [...copies.values()].map(({ payload }) => payload);
-    const ownPayload = applyPayloads(store, payloads, problemsByDeviceId.size > 0);
-
-    const problems = new Set<SyncProblem>(problemsByDeviceId.values());
-    const canUpload = items && !isPaused() && problemsByDeviceId.get(deviceId) !== 'newerFormat';
-    const hasUploadFailed =
-      ownPayload && canUpload && !(await uploadPayload(ownPayload, cloudTexts[deviceId]));
+    const problems = new Set(items ? await syncWithCloud(getTextsByDeviceId(items)) : syncLocally());
     if (isStopped()) return;
 
-    if (!isAvailable || !items || hasUploadFailed) problems.add('unavailable');
+    if (!isAvailable || !items) problems.add('unavailable');
     if (isQuotaExceeded) problems.add('quotaExceeded');
     store.setState({ syncProblem: PROBLEMS_BY_PRIORITY.find((problem) => problems.has(problem)) ?? null });
   }

@@ -3,7 +3,8 @@ import omitBy from 'lodash/omitBy';
 import pickBy from 'lodash/pickBy';
 
 import { buildRestoredPayload } from '@/lib/sync/ownPayload';
-import type { AppState, AppStore } from '@/stores/appStore';
+import { isSyncPaused } from '@/lib/sync/syncStatus';
+import type { AppStore } from '@/stores/appStore';
 import type { SyncState } from '@/types/syncState';
 
 import { type CopiesByDeviceId, decodeCopies, getCopyTexts } from './cloudCopies';
@@ -54,6 +55,8 @@ export function adoptSyncState(store: AppStore): void {
   const state = store.getState();
   const payload = buildRestoredPayload(state, formerCopy?.payload, { deviceId, formerDeviceId });
   updateSyncState(store, { copies: { ...state.syncState.copies, [deviceId]: encodePayload(payload) } });
+  // A relay cannot withhold a record, so a review that was open at the backup ends with the answers that it has.
+  store.setState({ reviews: [] });
 }
 
 export function acceptAccount(store: AppStore): void {
@@ -62,11 +65,16 @@ export function acceptAccount(store: AppStore): void {
 }
 
 /**
- * Detects an account change that happened while the app was not running: the key that this device wrote has
+ * Pauses sync after an account change that happened while the app was not running: the key that this device wrote has
  * been replaced by keys that it has never seen.
  */
-export function isOtherAccount({ syncState, deviceId }: AppState, cloudDeviceIds: string[]): boolean {
-  const { accountChange, copies, discardedCopyRecordIds } = syncState;
-  if (accountChange === 'accepted' || !(deviceId in copies) || cloudDeviceIds.length === 0) return false;
-  return !cloudDeviceIds.some((id) => id in copies || id in discardedCopyRecordIds);
+export function detectAccountChange(store: AppStore, cloudDeviceIds: string[]): void {
+  const { syncState, deviceId } = store.getState();
+  if (isSyncPaused(syncState)) return;
+  if (syncState.accountChange === 'accepted') return updateSyncState(store, { accountChange: null });
+
+  const isKnown = (id: string) => id in syncState.copies || id in syncState.discardedCopyRecordIds;
+  if (isKnown(deviceId) && cloudDeviceIds.length > 0 && !cloudDeviceIds.some(isKnown)) {
+    updateSyncState(store, { accountChange: 'unanswered' });
+  }
 }
