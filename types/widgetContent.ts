@@ -106,7 +106,7 @@ export interface ActivityAttributes {
   scopeId: string;
 }
 
-export interface DeadlineRow extends WidgetTask {
+interface DeadlineRow extends WidgetTask {
   noteLine: string | null;
 }
 

@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ActivityContent, DeadlinesContent, ScopeContent, WidgetTaskRow } from '@/types/widgetContent';
 
+import { PairView } from './PairView';
 import { HandlersContext } from './simulatorContext';
-import { CompleteToggle, DueText, PairView, TaskLink, TaskMetadata } from './TaskViews';
+import { CompleteToggle, DueText, TaskLink, TaskMetadata } from './TaskViews';
 import { Caption, MessageView, WIDGET_HEIGHTS, WidgetFrame, WidgetHeader } from './WidgetFrame';
 
 function TopTaskRow({ task }: { task: WidgetTaskRow }) {
@@ -30,7 +31,7 @@ export function SmallWidget({ content: { message, topTask, pair, url } }: { cont
       hasGradient={!!topTask}
     >
       {message && <MessageView message={message} url={url} />}
-      {pair && !topTask && <PairView pair={pair} isStacked />}
+      {pair && !topTask && <PairView pair={pair} layout="compact" />}
       {topTask && (
         <>
           <XStack alignItems="center" justifyContent="space-between">
@@ -50,7 +51,11 @@ export function MediumWidget({ content }: { content: ScopeContent | ActivityCont
   const { heading, countLabel, message, topTask, pair, footer, url } = content;
   return (
     <WidgetFrame testID="medium-widget" height={WIDGET_HEIGHTS.medium} hasGradient={!!topTask}>
-      {pair && !topTask ? <PairView pair={pair} /> : <WidgetHeader heading={heading} detail={countLabel} />}
+      {pair && !topTask ? (
+        <PairView pair={pair} layout="horizontal" />
+      ) : (
+        <WidgetHeader heading={heading} detail={countLabel} />
+      )}
       {message && <MessageView message={message} url={url} />}
       {topTask && <TopTaskRow task={topTask} />}
       {topTask && !topTask.isChecked && <TaskMetadata task={topTask} />}
@@ -79,7 +84,7 @@ export function LargeWidget({ content }: { content: ScopeContent }) {
           {row.rankLabel !== null && <RankBadge rank={Number(row.rankLabel)} />}
         </XStack>
       ))}
-      {pair && <PairView pair={pair} />}
+      {pair && <PairView pair={pair} layout={rows.length > 0 ? 'horizontal' : 'vertical'} />}
       <Caption>{footer}</Caption>
     </WidgetFrame>
   );

@@ -1,21 +1,27 @@
 import { type ComponentProps, use } from 'react';
-import { View, XStack, YStack } from 'tamagui';
+import { View, XStack } from 'tamagui';
 
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/design/layout';
-import type { WidgetDueLabel, WidgetPair, WidgetTask, WidgetTaskRow } from '@/types/widgetContent';
+import type { WidgetDueLabel, WidgetTask, WidgetTaskRow } from '@/types/widgetContent';
 
 import { HandlersContext, SurfaceContext } from './simulatorContext';
-import { Caption, WidgetHeader } from './WidgetFrame';
+import { Caption } from './WidgetFrame';
 
-export function DueText({ due }: { due: WidgetDueLabel | null }) {
+export function DueText({
+  due,
+  variant = 'label',
+}: {
+  due: WidgetDueLabel | null;
+  variant?: 'label' | 'tab';
+}) {
   const { overdue, secondary } = use(SurfaceContext);
   if (!due) return null;
   return (
-    <Text variant="label" color={due.isOverdue ? overdue : secondary}>
+    <Text variant={variant} color={due.isOverdue ? overdue : secondary}>
       {due.clockTime === null
         ? due.text
         : new Date(due.clockTime).toLocaleTimeString([], { timeStyle: 'short' })}
@@ -81,34 +87,5 @@ export function TaskLink({ task, ...textProps }: { task: WidgetTaskRow } & Compo
         {task.title}
       </Text>
     </Touchable>
-  );
-}
-
-export function PairView({ pair, isStacked = false }: { pair: WidgetPair; isStacked?: boolean }) {
-  const { tapButton } = use(HandlersContext);
-  return (
-    <YStack flexGrow={1} gap={6}>
-      <WidgetHeader heading={isStacked ? pair.shortHeading : pair.heading} detail={pair.remainingLabel} />
-      <View flexGrow={1} flexDirection={isStacked ? 'column' : 'row'} gap={isStacked ? 6 : '$sm'}>
-        {pair.choices.map((choice) => (
-          <Touchable
-            key={choice.id}
-            aria-label={choice.button.accessibilityLabel}
-            flex={1}
-            flexBasis={0}
-            gap={isStacked ? 0 : '$xs'}
-            paddingHorizontal={10}
-            borderRadius="$input"
-            backgroundColor="$accentBackground"
-            onPress={() => tapButton(choice.button)}
-          >
-            <Text variant={isStacked ? 'label' : 'row'} numberOfLines={isStacked && choice.due ? 1 : 2}>
-              {choice.title}
-            </Text>
-            {isStacked ? <DueText due={choice.due} /> : <TaskMetadata task={choice} />}
-          </Touchable>
-        ))}
-      </View>
-    </YStack>
   );
 }

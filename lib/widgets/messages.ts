@@ -44,17 +44,20 @@ const EMPTY_SCOPE_MESSAGES: Record<Scope['kind'], Pick<WidgetMessage, 'symbolNam
   workspace: { symbolName: 'tray', detail: 'Tap to add a reminder.' },
 };
 
+function buildDeferralMessage(detail: string): WidgetMessage {
+  return { symbolName: 'clock', tone: 'neutral', title: 'Nothing for right now', detail };
+}
+
 /** Returns the message of a scope without candidates. */
-export function getEmptyMessage(scope: Scope, { laterCount, completedCount }: ScopeSummary): WidgetMessage {
-  if (laterCount > 0) {
-    const detail = `${formatCount(laterCount, 'task')} later today.`;
-    return { symbolName: 'clock', tone: 'neutral', title: 'Nothing for now', detail };
-  }
+export function getEmptyMessage(scope: Scope, summary: ScopeSummary): WidgetMessage {
+  const { laterCount, upcomingCount, completedCount } = summary;
+  if (laterCount > 0) return buildDeferralMessage(`${formatCount(laterCount, 'task')} later today.`);
   if (completedCount > 0) {
     const title = scope.kind === 'workspace' ? 'All done' : `All done for ${scope.kind}`;
     const detail = `You finished ${formatCount(completedCount, 'task')}.`;
     return { symbolName: 'checkmark.circle', tone: 'success', title, detail };
   }
+  if (upcomingCount > 0) return buildDeferralMessage(`${formatCount(upcomingCount, 'task')} coming up.`);
   return { ...EMPTY_SCOPE_MESSAGES[scope.kind], tone: 'neutral', title: 'No tasks yet' };
 }
 

@@ -110,6 +110,15 @@ describe('without candidates', () => {
     expect(extension.getScopeContent().message?.title).toBe('All done for today');
   });
 
+  test('a workspace with only future occurrences counts them', async () => {
+    const { extension } = await publishAndClose({
+      tasks: [buildTask('A', { dueAt: '2027-02-01', recurrence: 'FREQ=MONTHLY' })],
+      scopes: [buildWorkspace()],
+    });
+
+    expect(extension.getScopeContent('workspace-1').message?.detail).toBe('1 task coming up.');
+  });
+
   test('a day with only deferred tasks counts them', async () => {
     const { extension } = await publishAndClose({
       tasks: [buildTask('A', { ...buildDueDate(`${TODAY}T20:00`), recurrence: 'FREQ=DAILY' })],

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { DAY_MS } from '@/lib/dates/duration';
-import { buildComparisons, buildTask, buildTasks } from '@/test/builders';
+import { buildComparisons, buildTask, buildTasks, buildWorkspace } from '@/test/builders';
 import { buildChainPairs } from '@/test/ranking/records';
 import {
   buildTodayTasks,
@@ -97,6 +97,22 @@ describe('with too many candidates', () => {
     chooseTask(extension, ids[0]);
 
     expect(extension.getScopeContent().message?.title).toBe('Open to continue');
+  });
+
+  test('a day asks for a refresh after midnight', async () => {
+    const { extension } = await publishAndClose({ tasks });
+
+    jest.advanceTimersByTime(DAY_MS);
+
+    expect(extension.getScopeContent().message?.title).toBe('Open to refresh');
+  });
+
+  test('a workspace keeps its pair after midnight, with current labels', async () => {
+    const { extension } = await publishAndClose({ tasks, scopes: [buildWorkspace()] });
+
+    jest.advanceTimersByTime(DAY_MS);
+
+    expect(extension.getScopeContent('workspace-1').pair?.choices[0].due?.text).toBe('1d ovd');
   });
 
   test('offers the undo before it asks to open the app', async () => {

@@ -1,4 +1,4 @@
-import { getCalendarDate, getStartOfDate } from '@/lib/dates/calendarDate';
+import { addCalendarDays, getCalendarDate, getStartOfDate } from '@/lib/dates/calendarDate';
 import type { Task } from '@/types/task';
 import type { ScopeRecords, ScopeSnapshot } from '@/types/widgetSnapshot';
 
@@ -8,7 +8,7 @@ import { buildScopeContent, buildScopeMessageContent } from './scopeContent';
 import { type ScopeSource, summarizeScope } from './scopeSummary';
 import { findPathComparisons } from './snapshotComparisons';
 import { SNAPSHOT_VERSION } from './snapshotFile';
-import type { SnapshotTasks } from './snapshotTasks';
+import { MAX_DAY_COUNT, type SnapshotTasks } from './snapshotTasks';
 
 const MAX_SHARED_COMPARISON_COUNT = 1_000;
 const MAX_COMPARISON_COUNT = 2_000;
@@ -16,7 +16,7 @@ const MAX_COMPARISON_COUNT = 2_000;
 interface ScopeSnapshotInput {
   /** Its comparisons come from `findRelevantComparisons`. */
   source: ScopeSource;
-  snapshotTasks: SnapshotTasks;
+  snapshotTasks: SnapshotTasks | null;
   newestTimestamp: number;
   appliedActionIds: string[];
   now: number;
@@ -52,12 +52,17 @@ function packRecords(source: ScopeSource): ScopeRecords {
 }
 
 export function buildScopeSnapshot(input: ScopeSnapshotInput): ScopeSnapshot {
-  const { newestTimestamp, appliedActionIds, now } = input;
-  const { tasks, expiresAt } = input.snapshotTasks;
-  const source = tasks ? narrowSource(input.source, tasks, now) : input.source;
-  const records = tasks && source.comparisons.length <= MAX_COMPARISON_COUNT ? packRecords(source) : null;
-
+  const { snapshotTasks, newestTimestamp, appliedActionIds, now } = input;
+  const source = snapshotTasks ? narrowSource(input.source, snapshotTasks.tasks, now) : input.source;
   const { scope, lists } = source;
+  const isWithinLimits = snapshotTasks !== null && source.comparisons.length <= MAX_COMPARISON_COUNT;
+  const records = isWithinLimits ? packRecords(source) : null;
+
+  // Without records, a day cannot roll over at midnight.
+  const summaryDayCount = scope.kind === 'workspace' ? MAX_DAY_COUNT : 1;
+  const dayCount = isWithinLimits ? snapshotTasks.dayCount : summaryDayCount;
+  const expiresAt = getStartOfDate(addCalendarDays(getCalendarDate(now), dayCount));
+
   const { summary } = summarizeScope(source, now);
   const context = { scope, lists, now, newestTimestamp, checkedTaskIds: [], unsyncedCount: 0 };
   return {

@@ -32,7 +32,7 @@ export function summarizeScope(
   now: number,
 ): { summary: ScopeSummary; deferralEnds: number[] } {
   const { scope, comparisons, openReviews } = source;
-  const { candidates, laterTasks, deferralEnds } = getScopeTasks({ ...source, now });
+  const { candidates, laterTasks, upcomingTasks, deferralEnds } = getScopeTasks({ ...source, now });
   const input = { candidates, comparisons, k: scope.k, scopeId: scope.id };
   const ownReview = openReviews.find((review) => review.scopeId === scope.id);
 
@@ -51,6 +51,7 @@ export function summarizeScope(
     remainingComparisonCount: ranking.remainingComparisonCount,
     candidateCount: candidates.length,
     laterCount: laterTasks.length,
+    upcomingCount: upcomingTasks.length,
     completedCount: countCompletedTasks({ ...source, now }),
     endedReviewStartedAt: ownReview && isReviewEnding ? ownReview.reviewStartedAt : null,
   };

@@ -10,10 +10,9 @@ const MAX_TASK_COUNT = 750;
 export const MAX_DAY_COUNT = 14;
 
 export interface SnapshotTasks {
-  /** Null when the current day has more than `MAX_CANDIDATE_COUNT` tasks. */
-  tasks: Task[] | null;
-  /** The start of the first day that is not covered. */
-  expiresAt: number;
+  tasks: Task[];
+  /** The number of days that `tasks` covers, including the current one. */
+  dayCount: number;
 }
 
 function getTasksOfDate(source: TaskSource, date: string): Set<Task> {
@@ -21,11 +20,13 @@ function getTasksOfDate(source: TaskSource, date: string): Set<Task> {
   return new Set([...candidates, ...laterTasks, ...upcomingTasks]);
 }
 
-/** Returns the tasks that are in the scope on `currentDate` or on as many following days as the limits permit. */
-export function findSnapshotTasks(source: TaskSource, currentDate: string): SnapshotTasks {
-  const getExpiry = (dayCount: number) => getStartOfDate(addCalendarDays(currentDate, dayCount));
+/**
+ * Returns the tasks that are in the scope on `currentDate` or on as many following days as the limits permit.
+ * Returns null when `currentDate` alone has more than `MAX_CANDIDATE_COUNT`.
+ */
+export function findSnapshotTasks(source: TaskSource, currentDate: string): SnapshotTasks | null {
   const includedTasks = getTasksOfDate(source, currentDate);
-  if (includedTasks.size > MAX_CANDIDATE_COUNT) return { tasks: null, expiresAt: getExpiry(1) };
+  if (includedTasks.size > MAX_CANDIDATE_COUNT) return null;
 
   // Only a membership or a near due date can bring a task into the scope, so each later day scans few tasks.
   // The bounds compare with `dueAt` as text, and have a margin for Tomorrow and for the time zone.
@@ -45,5 +46,5 @@ export function findSnapshotTasks(source: TaskSource, currentDate: string): Snap
     if (includedTasks.size + newTasks.size > MAX_TASK_COUNT) break;
     newTasks.forEach((task) => includedTasks.add(task));
   }
-  return { tasks: [...includedTasks], expiresAt: getExpiry(dayCount) };
+  return { tasks: [...includedTasks], dayCount };
 }

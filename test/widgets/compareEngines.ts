@@ -1,11 +1,16 @@
+// Run by .ci/check-widget-bundle, because it needs jsc.
+
 import assert from 'node:assert/strict';
 
 import * as bundleEntry from '@/lib/widgets/bundleEntry';
 import { bundleWidgetScript } from '@/plugins/bundleWidgetScript';
+import type { WidgetScript } from '@/types/widgetScript';
+
 import { generateScriptInput, type InputSize } from './generateScriptInput';
 import { getScriptArguments, runInJsc, type ScriptFunctionName } from './runInJsc';
 
-const FUNCTION_NAMES = Object.keys(bundleEntry) as ScriptFunctionName[];
+const sourceScript: WidgetScript = bundleEntry;
+const FUNCTION_NAMES = Object.keys(sourceScript) as ScriptFunctionName[];
 const SIZES: InputSize[] = [
   { taskCount: 0, comparisonCount: 0, actionCount: 0 },
   { taskCount: 12, comparisonCount: 20, actionCount: 15 },
@@ -19,15 +24,15 @@ const LOCAL_TIMES_BY_ZONE = {
   'America/Santiago': '2025-09-06T18:20',
 };
 
-const script = bundleWidgetScript(process.cwd());
+const bundledScript = bundleWidgetScript(process.cwd());
 let callCount = 0;
 for (const [timeZone, localTime] of Object.entries(LOCAL_TIMES_BY_ZONE)) {
   process.env.TZ = timeZone;
   for (const size of SIZES) {
     const input = generateScriptInput(size, callCount, new Date(localTime).getTime());
     for (const functionName of FUNCTION_NAMES) {
-      const expectedOutput = bundleEntry[functionName](...getScriptArguments(functionName, input));
-      const { output } = runInJsc(script, functionName, input);
+      const expectedOutput = sourceScript[functionName](...getScriptArguments(functionName, input));
+      const { output } = runInJsc(bundledScript, functionName, input);
       assert.equal(
         output,
         expectedOutput,
