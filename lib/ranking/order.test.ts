@@ -27,6 +27,6 @@ test.each([
   expect(sortByTieOrder([second, first])).toEqual([first, second]);
 });
 
-test('titles compare by code unit, not by locale', () => {
-  expect(getIds(sortByTieOrder(buildTasks(['Ärger', 'apple', 'Zoo'])))).toEqual(['Zoo', 'apple', 'Ärger']);
+test('titles compare without case and without locale', () => {
+  expect(getIds(sortByTieOrder(buildTasks(['Ärger', 'apple', 'Zoo'])))).toEqual(['apple', 'Zoo', 'Ärger']);
 });

@@ -5,6 +5,7 @@ import type { Candidate, Edge } from './types';
 interface TieKey {
   task: Candidate;
   deadline: number;
+  lowercaseTitle: string;
 }
 
 /** Strings compare by UTF-16 code unit, because collation differs between JavaScript engines and locales. */
@@ -15,10 +16,12 @@ function compareStrings(left: string, right: string): number {
 
 function compareTieKeys(left: TieKey, right: TieKey): number {
   if (left.deadline !== right.deadline) return left.deadline < right.deadline ? -1 : 1;
-  return compareStrings(left.task.title, right.task.title) || compareStrings(left.task.id, right.task.id);
+  return (
+    compareStrings(left.lowercaseTitle, right.lowercaseTitle) || compareStrings(left.task.id, right.task.id)
+  );
 }
 
-/** Returns a copy ordered by due date (none last), then title, then id. */
+/** Returns a copy ordered by due date (none last), then title ignoring case, then id. */
 export function sortByTieOrder<T extends Candidate>(tasks: readonly T[]): T[] {
   // Parsing a date costs more than sorting its task, and many tasks share a date.
   const deadlinesByDueAt = new Map<string | null, number>();
@@ -26,7 +29,7 @@ export function sortByTieOrder<T extends Candidate>(tasks: readonly T[]): T[] {
     .map((task) => {
       const deadline = deadlinesByDueAt.get(task.dueAt) ?? getDeadline(task) ?? Infinity;
       deadlinesByDueAt.set(task.dueAt, deadline);
-      return { task, deadline };
+      return { task, deadline, lowercaseTitle: task.title.toLowerCase() };
     })
     .sort(compareTieKeys)
     .map(({ task }) => task);
