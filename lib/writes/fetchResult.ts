@@ -1,5 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
+import { getCalendarDate } from '@/lib/dates/calendarDate';
+import { getDueCalendarDate } from '@/lib/dates/dueDate';
 import type { Comparison } from '@/types/comparison';
 import type { PendingWrite } from '@/types/pendingWrite';
 import type { ReminderList } from '@/types/reminderList';
@@ -39,6 +41,17 @@ function mergeLists(previousLists: ReminderList[], { lists, tasks }: FetchResult
   return isEqual(mergedLists, previousLists) ? previousLists : mergedLists;
 }
 
+/**
+ * Another app's completion of a repeating task shows only as a later due date. A change to the day of the change
+ * is as likely to be a reschedule, and recording a completion would hide the task on the day that it is due.
+ */
+function isCompletedElsewhere(knownTask: Task, task: Task): boolean {
+  return (
+    isLaterOccurrence(task, knownTask.dueAt) &&
+    getDueCalendarDate(task) !== getCalendarDate(task.lastModified)
+  );
+}
+
 export function applyFetchResult(
   state: CachedReminders & { pendingWrites: PendingWrite[] },
   result: FetchResult,
@@ -54,9 +67,9 @@ export function applyFetchResult(
   for (const knownTask of state.fetchedTasks) {
     const task = tasksById.get(knownTask.id);
     if (task) {
-      // A completion in another app shows only as a later due date. The app's own reschedule is not one.
-      const hasAdvanced = isLaterOccurrence(task, knownTask.dueAt) && !editedTaskIds.has(task.id);
-      if (hasAdvanced) cache.finishTask(knownTask, 'taskCompleted');
+      if (!editedTaskIds.has(task.id) && isCompletedElsewhere(knownTask, task)) {
+        cache.finishTask({ ...knownTask, completedAt: task.lastModified }, 'taskCompleted');
+      }
     } else if (!listIds.has(knownTask.listId)) {
       cache.evictTask(knownTask.id);
     } else if (!movingTaskIds.has(knownTask.id)) {

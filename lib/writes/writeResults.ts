@@ -30,7 +30,9 @@ function cacheSavedTask(cache: TaskCache, { write, savedTask }: WriteSuccess): v
   const fetchedTask = cache.findOpenTask(savedTask.id);
   const isResponseStale =
     fetchedTask && fetchedTask.lastModified > Math.max(savedTask.lastModified, task.lastModified);
-  if (kind === 'complete') cache.finishTask({ ...task, id: savedTask.id }, 'taskCompleted');
+  if (kind === 'complete') {
+    cache.finishTask({ ...task, id: savedTask.id, completedAt: write.createdAt }, 'taskCompleted');
+  }
   cache.putTask(isResponseStale ? fetchedTask : savedTask);
 }
 

@@ -1,6 +1,14 @@
+import { DAY_MS } from '@/lib/dates/duration';
 import { completeTasks } from '@/stores/actions/tasks';
+import { selectScopeTasks } from '@/stores/selectors/scopes';
 import { buildTasks } from '@/test/builders';
-import { enterForeground, START_TIME, startDevice } from '@/test/reminders/remindersDevice';
+import {
+  DAILY_TASK,
+  enterForeground,
+  type RemindersDevice,
+  START_TIME,
+  startDevice,
+} from '@/test/reminders/remindersDevice';
 
 const TASKS = buildTasks(['A', 'B']);
 
@@ -62,6 +70,40 @@ test('refreshes 500 ms after a change event', async () => {
 
   await jest.advanceTimersByTimeAsync(1);
   expect(store.getState().fetchedTasks).toEqual([TASKS[0]]);
+});
+
+describe('a repeating task is a candidate in Today', () => {
+  async function getNextDayCandidates(device: RemindersDevice) {
+    jest.setSystemTime(START_TIME + DAY_MS);
+    await enterForeground(device);
+    return selectScopeTasks(device.store.getState(), 'today').candidates;
+  }
+
+  test('on the day after another app completed it', async () => {
+    const device = await startDevice({ tasks: [DAILY_TASK] });
+
+    device.reminders.database.completeTask(DAILY_TASK.id);
+
+    expect(await getNextDayCandidates(device)).toMatchObject([{ dueAt: '2027-01-16' }]);
+  });
+
+  test('when the previous day’s completion is sent late', async () => {
+    const device = await startDevice({ tasks: [DAILY_TASK] });
+    device.reminders.faults.add({ kind: 'error', methods: ['complete'], callCount: 1 });
+
+    completeTasks(device.store, [DAILY_TASK.id]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await getNextDayCandidates(device)).toMatchObject([{ dueAt: '2027-01-16' }]);
+  });
+
+  test('after another app rescheduled it to the current day', async () => {
+    const device = await startDevice({ tasks: [DAILY_TASK] });
+
+    device.reminders.putTask({ ...DAILY_TASK, dueAt: '2027-01-16', lastModified: START_TIME + DAY_MS });
+
+    expect(await getNextDayCandidates(device)).toMatchObject([{ dueAt: '2027-01-16' }]);
+  });
 });
 
 describe('after stop', () => {
