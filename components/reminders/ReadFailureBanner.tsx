@@ -28,7 +28,7 @@ export function ReadFailureBanner() {
       title="Can’t reach Reminders"
       text={
         hasFetchedTasks
-          ? 'These are your tasks from the last time they loaded.'
+          ? 'Showing your tasks as they last loaded.'
           : 'Your reminders are safe. They just didn’t load.'
       }
       actions={[{ label: isRetrying ? 'Retrying…' : 'Retry', onPress: retryRefresh }]}

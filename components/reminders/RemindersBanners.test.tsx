@@ -63,7 +63,7 @@ test('names the tasks of a partial bulk failure', async () => {
   await performEdit(() => completeTasks(store, ['A', 'B', 'C']));
 
   expect(screen.getByText('Couldn’t complete 2 tasks')).toBeOnTheScreen();
-  expect(screen.getByText(/“A”, “C”/)).toBeOnTheScreen();
+  expect(screen.getByText('• A\n• C')).toBeOnTheScreen();
 });
 
 test('sends a failed write again on Retry', async () => {
@@ -102,7 +102,10 @@ describe('notes typed for a task that another app deleted', () => {
   });
 
   test('stay selectable', () => {
-    expect(screen.getByText('Ask for Maria')).toHaveProp('selectable', true);
+    const details = screen.getByTestId('failure-details');
+
+    expect(details).toHaveTextContent('Ask for Maria');
+    expect(details).toHaveProp('selectable', true);
   });
 
   test('are discarded only after a confirmation', async () => {

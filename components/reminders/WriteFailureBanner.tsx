@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { ScrollView } from 'tamagui';
+import { Text as NativeText } from 'react-native';
+import { ScrollView, View } from 'tamagui';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -7,36 +8,40 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import type { FailureSummary } from '@/lib/writes/failureSummaries';
 
-const TYPED_TEXT_MAX_HEIGHT = 132;
+const DETAILS_MAX_HEIGHT = 118;
 
 export function WriteFailureBanner({ summary }: { summary: FailureSummary }) {
-  const { writeIds, title, cause, taskTitles, isPermanent, typedText } = summary;
+  const { writeIds, title, cause, details, isPermanent, hasTypedText } = summary;
   const { reminders } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasTypedText = typedText !== '';
   const discardWrites = () => reminders.discardWrites(writeIds);
 
   return (
     <Banner
       tone={isPermanent ? 'error' : 'warning'}
       title={title}
-      text={taskTitles ? `${taskTitles}\n${cause}` : cause}
+      text={cause}
       actions={[
         { label: 'Retry', onPress: () => reminders.retryWrites(writeIds) },
         { label: 'Discard', onPress: hasTypedText ? () => setIsConfirming(true) : discardWrites },
       ]}
     >
-      {isPermanent && hasTypedText && (
+      {details !== '' && (
         <ScrollView
           tabIndex={0}
-          maxHeight={TYPED_TEXT_MAX_HEIGHT}
+          maxHeight={DETAILS_MAX_HEIGHT}
           marginVertical="$xs"
           borderRadius="$input"
           backgroundColor="$cardBackground"
         >
-          <Text userSelect="text" paddingHorizontal="$md" paddingVertical="$sm">
-            {typedText}
-          </Text>
+          <View paddingHorizontal="$md" paddingVertical="$sm">
+            {/* Tamagui's Text drops `userSelect` on iOS. */}
+            <NativeText selectable testID="failure-details">
+              <Text variant="caption" color="$color" lineHeight={20}>
+                {details}
+              </Text>
+            </NativeText>
+          </View>
         </ScrollView>
       )}
       <ConfirmDialog

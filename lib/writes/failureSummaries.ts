@@ -1,7 +1,8 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
-import { describeTasks, listTitles } from '@/lib/tasks/title';
+import { describeTasks, getDisplayTitle } from '@/lib/tasks/title';
 import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 
 /** The failed writes that have one cause, in the user's words. */
@@ -9,11 +10,10 @@ export interface FailureSummary {
   writeIds: string[];
   title: string;
   cause: string;
-  /** Null for a single task, which `title` names. */
-  taskTitles: string | null;
+  /** The task titles when there are several, and the typed text of a permanent failure. Can be empty. */
+  details: string;
   isPermanent: boolean;
-  /** The titles and notes that exist only in these writes. Empty when there are none. */
-  typedText: string;
+  hasTypedText: boolean;
 }
 
 function getVerb(operation: TaskOperation): string {
@@ -24,10 +24,20 @@ function getVerb(operation: TaskOperation): string {
   return isReschedule ? 'reschedule' : 'save';
 }
 
-function getTypedText(operation: TaskOperation): string {
-  if (operation.kind !== 'create' && operation.kind !== 'update') return '';
+/** Returns the title and notes that exist only in `operation`. */
+function getTypedTexts(operation: TaskOperation): string[] {
+  if (operation.kind !== 'create' && operation.kind !== 'update') return [];
   const { title, notes } = operation.kind === 'update' ? operation.changes : operation.task;
-  return [title, notes].filter(Boolean).join('\n');
+  return compact([title, notes]);
+}
+
+function formatDetails(operations: TaskOperation[], includesTypedText: boolean): string {
+  const entries = operations.map((operation) => {
+    const typedTexts = includesTypedText ? getTypedTexts(operation) : [];
+    if (operations.length === 1) return typedTexts.join('\n');
+    return `• ${uniq([getDisplayTitle(operation.task), ...typedTexts]).join('\n')}`;
+  });
+  return entries.join('\n');
 }
 
 export function summarizeFailures(failedWrites: PendingWrite[]): FailureSummary[] {
@@ -35,13 +45,14 @@ export function summarizeFailures(failedWrites: PendingWrite[]): FailureSummary[
     const operations = group.map((write) => write.operation);
     const tasks = operations.map((operation) => operation.task);
     const verbs = uniq(operations.map(getVerb));
+    const isPermanent = group.some((write) => write.failure?.isPermanent);
     return {
       writeIds: group.map((write) => write.id),
       title: `Couldn’t ${verbs.length === 1 ? verbs[0] : 'save'} ${describeTasks(tasks)}`,
       cause,
-      taskTitles: tasks.length > 1 ? listTitles(tasks) : null,
-      isPermanent: group.some((write) => write.failure?.isPermanent),
-      typedText: operations.map(getTypedText).filter(Boolean).join('\n\n'),
+      details: formatDetails(operations, isPermanent),
+      isPermanent,
+      hasTypedText: operations.flatMap(getTypedTexts).length > 0,
     };
   });
 }

@@ -43,6 +43,12 @@ describe('a failed write', () => {
     expect(getVisibleTasks(await startWithFailedEdit())).toMatchObject([{ notes: 'New' }]);
   });
 
+  test('replaces the success toast', async () => {
+    const { store } = await startWithFailedEdit();
+
+    expect(store.getState().notice).toMatchObject({ message: 'Not saved to Reminders', tone: 'error' });
+  });
+
   test('is retried on the next change event', async () => {
     const { reminders } = await startWithFailedEdit();
 

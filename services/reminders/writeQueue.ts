@@ -21,7 +21,13 @@ function commitResults(store: AppStore, results: WriteResult[]): void {
   const changedTaskIds = getChangedTaskIds(results);
   if (changedTaskIds.size > 0) remapTaskIds(store, changedTaskIds);
   store.setState((state) => applyWriteResults(state, results, store.getNow()));
+}
 
+/** The banner can be scrolled out of view, so a first failure also replaces the edit's success toast. */
+function reportResults(store: AppStore, results: WriteResult[]): void {
+  if (results.some(({ status, write }) => status === 'failed' && write.failure === null)) {
+    showNotice(store, { message: 'Not saved to Reminders', tone: 'error' });
+  }
   const overriddenTasks = results
     .filter((result) => result.status === 'succeeded' && result.isOverridden)
     .map((result) => result.write.operation.task);
@@ -65,6 +71,7 @@ export function createWriteQueue(
       if (status === 'skipped') retryIds.add(write.id);
     }
     commitResults(store, results);
+    reportResults(store, results);
     onBatchSettled();
   }
 
