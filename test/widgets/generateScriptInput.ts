@@ -18,6 +18,8 @@ export interface InputSize {
   taskCount: number;
   comparisonCount: number;
   actionCount: number;
+  /** The number of answers that are tapped a second time, before the widget redraws. */
+  doubleTapCount?: number;
 }
 
 /** The arguments that Swift would pass to the script. */
@@ -66,12 +68,16 @@ function generateComparisons(
 /** Taps what the live activity shows: #1's circle, or else a random choice. The last tap is at `now`. */
 function generateActionFiles(
   snapshotJson: string,
-  count: number,
+  { actionCount, doubleTapCount = 0 }: InputSize,
   now: number,
   getRandom: () => number,
 ): string[] {
   const texts: string[] = [];
-  for (let createdAt = now - (count - 1) * TAP_INTERVAL_MS; createdAt <= now; createdAt += TAP_INTERVAL_MS) {
+  for (
+    let createdAt = now - (actionCount - 1) * TAP_INTERVAL_MS;
+    createdAt <= now;
+    createdAt += TAP_INTERVAL_MS
+  ) {
     const timeline = JSON.parse(buildActivityTimeline(snapshotJson, JSON.stringify(texts), createdAt));
     const { topTask, pair }: ActivityContent = timeline.entries[0].content;
     const target = topTask ?? (pair && pickRandomItem(pair.choices, getRandom));
@@ -79,6 +85,7 @@ function generateActionFiles(
     const { kind, payload } = target.button;
     const file: WidgetActionFile = { id: generateId(getRandom), kind, payload, source: 'widget', createdAt };
     texts.push(JSON.stringify(file));
+    if (texts.length < 2 * doubleTapCount) texts.push(JSON.stringify({ ...file, id: generateId(getRandom) }));
   }
   return texts;
 }
@@ -101,7 +108,7 @@ export function generateScriptInput(size: InputSize, seed: number, now: number):
   return {
     scopeSnapshotJson,
     deadlinesSnapshotJson: JSON.stringify(createDeadlinesSnapshot(store.getState())),
-    actionFilesJson: JSON.stringify(generateActionFiles(scopeSnapshotJson, size.actionCount, now, getRandom)),
+    actionFilesJson: JSON.stringify(generateActionFiles(scopeSnapshotJson, size, now, getRandom)),
     now,
   };
 }
