@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findIntermediateTaskIds } from '@/lib/ranking';
 import { buildComparisons } from '@/test/builders';
