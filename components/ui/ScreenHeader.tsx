@@ -13,14 +13,13 @@ interface ScreenHeaderProps {
   title: string;
   /** A short line above the title. */
   eyebrow?: string;
-  subtitle?: string;
   /** `label` names the previous screen. */
   back?: Action;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, eyebrow, subtitle, back, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, eyebrow, back, actions }: ScreenHeaderProps) {
   return (
     <YStack paddingBottom="$xs">
       {back && (
@@ -68,7 +67,6 @@ export function ScreenHeader({ title, eyebrow, subtitle, back, actions }: Screen
           {actions}
         </XStack>
       </XStack>
-      {subtitle !== undefined && <Text color="$secondaryColor">{subtitle}</Text>}
     </YStack>
   );
 }

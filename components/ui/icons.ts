@@ -5,7 +5,6 @@ import type { SFSymbol } from 'expo-symbols';
 export const ICONS = {
   alert: ['exclamationmark.circle', 'alert-circle'],
   arrowDown: ['arrow.down', 'arrow-down'],
-  arrowUp: ['arrow.up', 'arrow-up'],
   calendar: ['calendar', 'calendar'],
   check: ['checkmark', 'check'],
   checkCircle: ['checkmark.circle', 'check-circle'],
@@ -19,7 +18,6 @@ export const ICONS = {
   cloudOff: ['icloud.slash', 'cloud-off'],
   compare: ['arrow.triangle.branch', 'git-merge'],
   edit: ['pencil', 'edit-2'],
-  flag: ['flag', 'flag'],
   folder: ['folder', 'folder'],
   grid: ['square.grid.2x2', 'grid'],
   health: ['waveform.path.ecg', 'activity'],
@@ -36,7 +34,6 @@ export const ICONS = {
   more: ['ellipsis', 'more-horizontal'],
   moreVertical: ['ellipsis', 'more-vertical'],
   nextWeek: ['forward', 'fast-forward'],
-  notes: ['text.alignleft', 'align-left'],
   number: ['number', 'hash'],
   play: ['play', 'play'],
   plus: ['plus', 'plus'],
