@@ -43,7 +43,9 @@ export async function applyExternalChange(applyChange: () => unknown): Promise<v
 
 /** Sends the event with which iOS reports a swipe down on the top sheet. */
 export async function swipeSheetDown(): Promise<void> {
-  const sheets = screen.UNSAFE_root.findAll((node) => node.props.stackPresentation === 'modal');
+  const sheets = screen.UNSAFE_root.findAll(
+    ({ props }) => props.screenId && props.stackPresentation === 'modal',
+  );
   const sheet = sheets[sheets.length - 1];
   const eventName = sheet.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
   fireEvent(sheet, eventName, { nativeEvent: { dismissCount: 1 } });

@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
@@ -22,13 +22,15 @@ export function DiscardGuard({
   ...text
 }: DiscardGuardProps) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
 
+  // Going back closes the top sheet, so it waits until this sheet is on top.
   useEffect(() => {
-    if (isFinished) onFinished();
-  }, [isFinished, onFinished]);
+    if (isFinished && isFocused) onFinished();
+  }, [isFinished, isFocused, onFinished]);
 
   return (
     <ConfirmDialog

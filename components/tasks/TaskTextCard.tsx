@@ -42,7 +42,9 @@ export function TaskTextCard({ titleInput, notesInput, titleError, leading }: Ta
           style={TITLE_STYLE}
           {...titleInput}
         />
-        <FieldError message={titleError} />
+        <View paddingBottom={titleError ? '$sm' : 0}>
+          <FieldError message={titleError} />
+        </View>
         <TextInput
           label="Notes"
           placeholder="Notes"

@@ -122,3 +122,14 @@ test('shows a loading state before the first fetch', async () => {
 
   expect(screen.getByRole('progressbar', { name: 'Loading your reminders' })).toBeOnTheScreen();
 });
+
+test('Retry shows the task after the first fetch failed', async () => {
+  const reminders = new FakeRemindersGateway({ tasks: [buildTask('A')] });
+  reminders.faults.add({ kind: 'error' });
+  await renderApp({ url: '/task?taskId=A', gateways: { reminders } });
+  reminders.faults.clear();
+
+  await submitWithButton('Retry');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('A');
+});

@@ -44,6 +44,8 @@ test('task that cannot be edited', async ({ app, page }) => {
   await app.openScenario('ranked', '/task?taskId=unknown');
   await app.captureScreen('task-not-found');
   await app.openScenario('unavailable', TASK_PATH);
+  await app.captureScreen('task-unavailable');
+  await app.openScenario('slow', TASK_PATH);
   await app.captureScreen('task-loading');
 });
 

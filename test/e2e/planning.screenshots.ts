@@ -5,7 +5,7 @@ test('Plan Today', async ({ app, page }) => {
   await app.openScenario('unranked', '/plan?day=today');
   await app.pressButton(/^Clients/);
   await page.getByRole('checkbox', { name: 'Chase the December invoice' }).click();
-  await page.getByRole('checkbox', { name: 'Errands' }).click();
+  await page.getByRole('checkbox', { name: 'Admin' }).click();
   await app.captureScreen('plan-today', ALL_DEVICES);
 });
 
@@ -19,7 +19,7 @@ test('Plan Tomorrow', async ({ app, page }) => {
 
 test('Plan with 5,000 tasks', async ({ app }) => {
   await app.openScenario('huge', '/plan?day=today');
-  await app.pressButton(/^School/);
+  await app.pressButton(/^Birthdays/);
   await app.captureScreen('plan-huge');
 });
 

@@ -8,15 +8,15 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { formatTime } from '@/lib/dates/dateFormat';
+import { formatDate, formatTime } from '@/lib/dates/dateFormat';
 import { type DueChange, getSharedDueFields } from '@/lib/dates/dueChange';
-import { formatDayHeading } from '@/lib/dates/labels';
 import { getDefaultTimeChange } from '@/lib/dates/presets';
 import type { ScheduleOptions } from '@/stores/actions/taskMemberships';
 import type { TaskFields } from '@/types/task';
 
 import { DueCalendar } from './DueCalendar';
 import { DuePresets } from './DuePresets';
+import { SharedValue } from './SharedValue';
 import { TimePicker } from './TimePicker';
 
 interface DueDateSheetProps {
@@ -26,15 +26,6 @@ interface DueDateSheetProps {
   tasks: Pick<TaskFields, 'dueAt' | 'hasTime' | 'recurrence'>[];
   onSave: (change: DueChange, options?: ScheduleOptions) => void;
   onCancel: () => void;
-}
-
-/** `value` is undefined when the tasks differ in it. */
-function formatSharedValue<Value>(
-  value: Value | null | undefined,
-  formatValue: (value: Value) => string,
-): string {
-  if (value === undefined) return 'Varies';
-  return value === null ? 'None' : formatValue(value);
 }
 
 /** A preset saves at once. The calendar and the time wheels edit a draft, and only one of the two is open. */
@@ -85,14 +76,16 @@ export function DueDateSheet({ title, caption, tasks, onSave, onCancel }: DueDat
             <Row
               icon="calendar"
               label="Date"
-              value={formatSharedValue(date, (value) => formatDayHeading(value, dateFormat))}
+              value={
+                <SharedValue value={date} formatValue={(value) => formatDate(value, 'short', dateFormat)} />
+              }
               onPress={toggleTimePicker}
             />
           )}
           <Row
             icon="clock"
             label="Time"
-            value={formatSharedValue(minuteOfDay, (value) => formatTime(value, dateFormat))}
+            value={<SharedValue value={minuteOfDay} formatValue={(value) => formatTime(value, dateFormat)} />}
             onPress={toggleTimePicker}
           />
           {showsTimePicker && (
