@@ -13,6 +13,8 @@ export interface Change {
   operations?: TaskOperation[];
   /** The pending write id of each operation. New ids by default. */
   writeIds?: string[];
+  /** When the user acted. The current time by default. */
+  createdAt?: number;
 }
 
 interface AppliedChange {
@@ -21,7 +23,10 @@ interface AppliedChange {
 }
 
 /** Computes the state after `change` and the data that reverses it, without modifying the store. */
-export function applyChange(store: AppStore, { tables, operations = [], writeIds }: Change): AppliedChange {
+export function applyChange(
+  store: AppStore,
+  { tables, operations = [], writeIds, createdAt = store.getNow() }: Change,
+): AppliedChange {
   const state = store.getState();
   const version = getNextVersion(store);
   const pendingWrites = enqueueWrites(
@@ -29,7 +34,7 @@ export function applyChange(store: AppStore, { tables, operations = [], writeIds
     operations.map((operation, index) => ({
       id: writeIds?.[index] ?? store.createId(),
       operation,
-      createdAt: store.getNow(),
+      createdAt,
     })),
   );
 
