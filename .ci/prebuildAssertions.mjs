@@ -69,6 +69,7 @@ for (const targetName of [APP_TARGET, WIDGET_TARGET]) {
 
 describe('app', () => {
   const infoPlist = readCompactPlist(`ios/${APP_TARGET}/Info.plist`);
+  const entitlements = readCompactPlist(`ios/${APP_TARGET}/${APP_TARGET}.entitlements`);
   const [targetId, target] = Target.findNativeTargetByName(project, APP_TARGET);
 
   test('registers every local module', () => {
@@ -90,6 +91,15 @@ describe('app', () => {
     const resourceNames = project.pbxResourcesBuildPhaseObj(targetId).files.map(({ comment }) => comment);
 
     assert.ok(resourceNames.includes('PrivacyInfo.xcprivacy in Resources'));
+  });
+
+  test('has the iCloud key-value storage entitlement', () => {
+    assert.match(entitlements, /ubiquity-kvstore-identifier/);
+  });
+
+  test('has the iCloud Documents container that the sign-in check requires', () => {
+    assert.match(entitlements, /icloud-services<\/key><array><string>CloudDocuments/);
+    assert.match(entitlements, /ubiquity-container-identifiers<\/key><array><string>iCloud\./);
   });
 
   test('supports live activities', () => {
