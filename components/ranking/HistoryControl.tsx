@@ -1,7 +1,7 @@
 import { View, XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { SHRINK_TO_FIT_PROPS, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_FONT_SCALE } from '@/constants/design/typography';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -34,8 +34,7 @@ function HistoryButton({ verb, actionName, isLabelVisible, onPress }: HistoryBut
         <Text
           variant="label"
           flexShrink={1}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          {...SHRINK_TO_FIT_PROPS}
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         >
           {label}

@@ -47,7 +47,7 @@ export function RankingList({ scope }: { scope: Scope }) {
   );
 
   return (
-    <View flex={1} pointerEvents={recentAnswer ? 'none' : 'auto'}>
+    <View flex={1} collapsable={false} pointerEvents={recentAnswer ? 'none' : 'auto'}>
       <FlashList
         ref={listRef}
         data={items}

@@ -13,6 +13,7 @@ export function useLayoutMetrics() {
     /** True when secondary labels do not fit beside their icons. */
     isCompact: width / scale < MIN_REGULAR_WIDTH,
     topSlotHeight: 48 + 120 * scale,
+    questionHeight: 44 * scale,
     choiceHeight: 26 + 70 * scale,
     denseChoiceHeight: 10 + 62 * scale,
   };

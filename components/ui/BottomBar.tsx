@@ -8,7 +8,7 @@ import { MAX_FONT_SCALE } from '@/constants/design/typography';
 import type { Action } from './action';
 import { ContentColumn } from './ContentColumn';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { SHRINK_TO_FIT_PROPS, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface BottomBarItem extends Action {
@@ -41,11 +41,13 @@ export function BottomBar({ role = 'toolbar', items }: BottomBarProps) {
       backgroundColor="$cardBackground"
     >
       <ContentColumn role={role} flexDirection="row" paddingHorizontal="$xs">
-        {items.map((item) => (
+        {items.map((item, index) => (
           <Touchable
             key={item.label}
             role={role === 'tablist' ? 'tab' : 'button'}
             aria-selected={item.isSelected}
+            // iOS has no accessibility trait for a tab.
+            accessibilityHint={role === 'tablist' ? `Tab, ${index + 1} of ${items.length}` : undefined}
             flex={1}
             alignItems="center"
             gap={3}
@@ -56,8 +58,7 @@ export function BottomBar({ role = 'toolbar', items }: BottomBarProps) {
             <Text
               variant="tab"
               color={getItemColor(item)}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              {...SHRINK_TO_FIT_PROPS}
               maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
             >
               {item.label}

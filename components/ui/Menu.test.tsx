@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AppState } from 'react-native';
 
 import { pressButton, pressMenuItem } from '@/test/interactions';
 import { renderInApp } from '@/test/renderApp';
@@ -64,4 +65,13 @@ test('exposes the checked item of a single-choice group', async () => {
   await renderInApp(<OpenMenu items={items} />);
 
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('Work');
+});
+
+test('closes when the app leaves the foreground', async () => {
+  await renderInApp(<OpenMenu items={[{ label: 'Details', onPress: jest.fn() }]} />);
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  await act(async () => listener('background'));
+
+  expect(screen.queryByTestId('menu')).toBeNull();
 });

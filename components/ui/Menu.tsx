@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { AppState, Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 
@@ -24,6 +24,13 @@ interface MenuProps {
 export function Menu({ isOpen, title, sections, onClose }: MenuProps) {
   const insets = useSafeAreaInsets();
   const selectedItemRef = useRef<MenuItem | null>(null);
+
+  // A widget link can present a sheet, which dismisses the modal natively without any callback.
+  useEffect(() => {
+    if (!isOpen) return;
+    const subscription = AppState.addEventListener('change', onClose);
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
 
   function selectItem(item: MenuItem) {
     selectedItemRef.current = item;
@@ -56,6 +63,7 @@ export function Menu({ isOpen, title, sections, onClose }: MenuProps) {
         paddingTop={insets.top + SPACE.xxl}
         paddingBottom={Math.max(insets.bottom, SPACE.md)}
         backgroundColor="$scrimColor"
+        collapsable={false}
         onAccessibilityEscape={onClose}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { playSelectionHaptic } from './haptics';
@@ -17,6 +18,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   function changeValue(delta: number) {
     playSelectionHaptic();
     onChange(value + delta);
+    AccessibilityInfo.announceForAccessibility(String(value + delta));
   }
 
   return (
@@ -29,7 +31,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         isDisabled={value <= min}
         onPress={() => changeValue(-1)}
       />
-      <Text variant="button" minWidth={32} textAlign="center" aria-live="polite">
+      <Text variant="button" minWidth={32} textAlign="center">
         {value}
       </Text>
       <IconButton

@@ -64,6 +64,8 @@ export function SwipeableRow({ children, leadingAction, trailingAction }: Swipea
     playImpactHaptic();
     // A virtualized list reuses the row for another item, so it must not stay open.
     swipeableRef.current?.reset();
+    // Only `close` disables the tap gesture that intercepts presses while the row is open.
+    swipeableRef.current?.close();
     action?.onPress();
   }
 

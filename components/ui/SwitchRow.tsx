@@ -16,7 +16,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
       {...rowProps}
       value={
         <Switch
-          aria-label={rowProps.label}
+          accessibilityLabel={rowProps.label}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

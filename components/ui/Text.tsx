@@ -10,3 +10,10 @@ export const Text = styled(TamaguiText, {
   variants: { variant: TEXT_VARIANTS } as const,
   defaultVariants: { variant: 'body' },
 });
+
+/** Keeps text on one line by shrinking it. With a fixed line height, iOS can shrink it to the minimum font size. */
+export const SHRINK_TO_FIT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  lineHeight: 'unset',
+} as const;
