@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { countUtf8Bytes, truncateUtf8 } from './utf8';
 
-const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 const textArbitrary = fc.string({ unit: 'binary' });
 
 test('counts the same bytes as a UTF-8 encoder', () => {
@@ -25,6 +24,8 @@ test('keeps a text that fits exactly', () => {
   expect(truncateUtf8('Café', 5)).toBe('Café');
 });
 
-test('does not split an emoji sequence', () => {
-  expect(truncateUtf8(FAMILY_EMOJI.repeat(3), 45)).toBe(`${FAMILY_EMOJI}…`);
+test.each(['👨‍👩‍👧‍👦', '👍🏽', '🇯🇵', '1️⃣', 'e\u0301\u0323'])('does not split %s', (grapheme) => {
+  const twoGraphemesByteCount = Buffer.byteLength(`${grapheme.repeat(2)}…`);
+
+  expect(truncateUtf8(grapheme.repeat(3), twoGraphemesByteCount - 1)).toBe(`${grapheme}…`);
 });

@@ -1,5 +1,9 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
-
+/**
+ * Matches a flag, or a code point with its marks, skin tone, tags and joined emoji. A full grapheme segmenter's
+ * tables would take about 1 MB of the extension's memory.
+ */
+const GRAPHEME_PATTERN =
+  /\p{Regional_Indicator}{2}|.(?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D.)*/gsu;
 const ELLIPSIS = '…';
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
@@ -22,7 +26,7 @@ export function truncateUtf8(text: string, maxByteCount: number): string {
 
   let prefix = '';
   let byteCount = countUtf8Bytes(ELLIPSIS);
-  for (const grapheme of splitGraphemes(text)) {
+  for (const grapheme of text.match(GRAPHEME_PATTERN) ?? []) {
     byteCount += countUtf8Bytes(grapheme);
     if (byteCount > maxByteCount) break;
     prefix += grapheme;

@@ -16,6 +16,7 @@ import {
   relaunchApp,
   setForeground,
   startWidgetDevice,
+  TODAY,
   TOMORROW,
 } from '@/test/widgets/widgetDevice';
 
@@ -74,6 +75,16 @@ test('undo in the app reopens a task that a widget completed', async () => {
   await jest.advanceTimersByTimeAsync(HOUR_MS);
 
   expect(gateways.reminders.findTask('A')?.completed).toBe(false);
+});
+
+test('a daily task completed yesterday is a candidate again when it is applied today', async () => {
+  const device = await publishAndClose({
+    tasks: [buildTask('A', { dueAt: TODAY, recurrence: 'FREQ=DAILY' })],
+  });
+  completeTopTask(device.extension);
+  jest.advanceTimersByTime(DAY_MS);
+
+  expect(getAppRanking(await relaunchApp(device)).rankedIds).toEqual(['A']);
 });
 
 test('a review that ended in a widget stays ended after midnight added tasks', async () => {

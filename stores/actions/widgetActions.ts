@@ -63,6 +63,7 @@ function applyCompletion(store: AppStore, completion: CompleteAction): void {
     message: `Completed ${quoteTitle(task)}`,
     operations: [{ kind: 'complete', task }],
     writeIds: [completion.id],
+    createdAt: completion.createdAt,
   });
 }
 
