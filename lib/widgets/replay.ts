@@ -49,9 +49,13 @@ export function replayAnswer(state: AnswerState, answer: CompareAction, deviceId
   };
 }
 
+function isRepeatedAnswer({ payload }: CompareAction, previous: CompareAction | undefined): boolean {
+  return payload.winnerId === previous?.payload.winnerId && payload.loserId === previous.payload.loserId;
+}
+
 /**
- * Equals calling `replayAnswer` for each of `answers`, without a cleanup pass per answer. A widget asks only
- * about pairs of unknown order, so an answer given on up-to-date content cannot conflict with a comparison.
+ * Ranks like calling `replayAnswer` for each of `answers`, without a cleanup pass per answer. A widget asks only
+ * about pairs of unknown order, so neither an answer on up-to-date content nor a double tap adds a conflict.
  *
  * @param newestTimestamp The newest timestamp of any record when `state` was published.
  */
@@ -62,10 +66,10 @@ export function replayAnswers(
 ): AnswerState {
   let result = { ...state, comparisons: [...state.comparisons] };
   let lastTimestamp = newestTimestamp;
-  for (const answer of answers) {
+  for (const [index, answer] of answers.entries()) {
     const { minCreatedAt, endedReviewStartedAt } = answer.payload;
-    const wasContentStale = minCreatedAt <= lastTimestamp;
-    if (wasContentStale || endedReviewStartedAt !== null) result = replayAnswer(result, answer);
+    const canConflict = minCreatedAt <= lastTimestamp && !isRepeatedAnswer(answer, answers[index - 1]);
+    if (canConflict || endedReviewStartedAt !== null) result = replayAnswer(result, answer);
     else result.comparisons.push(toComparison(answer));
     lastTimestamp = Math.max(lastTimestamp, getAnswerTimestamp(answer));
   }
