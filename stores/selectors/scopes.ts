@@ -56,5 +56,9 @@ export const selectScopeTasks = createScopeSelector((scopeId) =>
 
 export function selectCompletedCount(state: AppState, scopeId: string): number {
   const input = selectScopeTasksInput(state, scopeId);
-  return input ? countCompletedTasks(input) : 0;
+  if (!input) return 0;
+  const widgetCompletedTasks = state.fetchedTasks
+    .filter((task) => state.widgetCompletedTaskIds.includes(task.id))
+    .map((task) => ({ ...task, reason: 'taskCompleted', finishedAt: state.now }) as const);
+  return countCompletedTasks({ ...input, finishedTasks: [...input.finishedTasks, ...widgetCompletedTasks] });
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { DAY_MS } from '@/lib/dates/duration';
@@ -55,6 +55,14 @@ test('distinguishes a finished day from an empty one', async () => {
   await renderToday(['A']);
 
   await completeTask('A');
+
+  expect(screen.getByText('All done for today')).toBeOnTheScreen();
+});
+
+test('counts a widget completion that can still be undone as finished', async () => {
+  const { store } = await renderToday(['A']);
+
+  await act(async () => store.setState({ widgetCompletedTaskIds: ['A'] }));
 
   expect(screen.getByText('All done for today')).toBeOnTheScreen();
 });
