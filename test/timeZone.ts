@@ -6,7 +6,7 @@ export const UTC_MINUS_11 = 'Pacific/Pago_Pago';
 export const UTC_PLUS_13 = 'Pacific/Tongatapu';
 export const TIME_ZONES = [UTC_MINUS_11, 'UTC', UTC_PLUS_13];
 
-/** Sets the time zone until the test ends. The file needs `@jest-environment ./test/timeZoneEnvironment.js`. */
+/** Sets the time zone until the test ends. */
 export function setTimeZone(timeZone: string): void {
   setProcessTimeZone(timeZone);
 }

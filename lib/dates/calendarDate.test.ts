@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { parseLocalTime, setTimeZone, TIME_ZONES, UTC_MINUS_11, UTC_PLUS_13 } from '@/test/timeZone';
 
 import { addCalendarDays, countCalendarDays, getCalendarDate, getStartOfDate } from './calendarDate';

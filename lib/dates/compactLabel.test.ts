@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { buildDueDate, parseLocalTime, setTimeZone, TIME_ZONES } from '@/test/timeZone';
 
 import { formatCompactDueLabel } from './compactLabel';

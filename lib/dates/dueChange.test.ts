@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { buildDueDate, setTimeZone } from '@/test/timeZone';
 
 import { applyDueChange, getSharedDueFields, NO_DUE_DATE } from './dueChange';

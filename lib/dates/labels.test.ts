@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { buildDueDate, parseLocalTime, setTimeZone, TIME_ZONES, UTC_MINUS_11 } from '@/test/timeZone';
 
 import type { DateFormat } from './dateFormat';

@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { DAY_MS } from '@/lib/dates/duration';
 import { buildComparisons, buildDayMembership, buildTask, buildTasks } from '@/test/builders';
 import { buildDueDate, parseLocalTime, setTimeZone, TIME_ZONES } from '@/test/timeZone';

@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildList, buildTask } from '@/test/builders';

@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 // The Swift tests read the same files. To rewrite them: UPDATE_FIXTURES=1 npx jest swiftFixtures
 
 import { readFileSync, writeFileSync } from 'node:fs';
