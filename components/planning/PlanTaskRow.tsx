@@ -1,14 +1,18 @@
-import { XStack } from 'tamagui';
+import { View } from 'tamagui';
 
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PlanTask } from '@/lib/planning/planTasks';
 import { getDisplayTitle } from '@/lib/tasks/title';
 
 /** Aligns a child row's text with its list's name. */
 export const CHILD_ROW_PADDING = { paddingLeft: 48, paddingRight: 14, paddingVertical: '$sm' } as const;
+
+const STACKED_LAYOUT = { flexDirection: 'column', alignItems: 'flex-start' } as const;
+const INLINE_LAYOUT = { flexDirection: 'row', alignItems: 'center' } as const;
 
 interface PlanTaskRowProps {
   planTask: PlanTask;
@@ -16,9 +20,8 @@ interface PlanTaskRowProps {
   onToggle: () => void;
 }
 
-function InclusionMark({ planTask, dayPhrase }: Omit<PlanTaskRowProps, 'onToggle'>) {
-  const { isIncluded, isIncludedByDefault, placement } = planTask;
-  if (!isIncluded) return <Icon name="plusCircle" size={22} color="$accentColor" />;
+function InclusionChip({ planTask, dayPhrase }: Omit<PlanTaskRowProps, 'onToggle'>) {
+  const { isIncludedByDefault, placement } = planTask;
   if (!isIncludedByDefault || placement === 'member')
     return <Chip tone="success" icon="check" label="Added" />;
   if (placement === 'overdue') return <Chip tone="error" icon="alert" label="Overdue" />;
@@ -26,6 +29,8 @@ function InclusionMark({ planTask, dayPhrase }: Omit<PlanTaskRowProps, 'onToggle
 }
 
 export function PlanTaskRow({ planTask, dayPhrase, onToggle }: PlanTaskRowProps) {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <Touchable
       role="checkbox"
@@ -36,12 +41,13 @@ export function PlanTaskRow({ planTask, dayPhrase, onToggle }: PlanTaskRowProps)
       {...CHILD_ROW_PADDING}
       onPress={onToggle}
     >
-      <Text flex={1} numberOfLines={2}>
-        {getDisplayTitle(planTask.task)}
-      </Text>
-      <XStack maxWidth="50%">
-        <InclusionMark planTask={planTask} dayPhrase={dayPhrase} />
-      </XStack>
+      <View flex={1} gap={6} {...(isNarrow ? STACKED_LAYOUT : INLINE_LAYOUT)}>
+        <Text flex={isNarrow ? undefined : 1} numberOfLines={2}>
+          {getDisplayTitle(planTask.task)}
+        </Text>
+        {planTask.isIncluded && <InclusionChip planTask={planTask} dayPhrase={dayPhrase} />}
+      </View>
+      {!planTask.isIncluded && <Icon name="plusCircle" size={22} color="$accentColor" />}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
 
@@ -15,14 +15,16 @@ export interface PageBodyProps {
   children?: ReactNode;
   /** Pass false when `children` is a list that scrolls itself. It then receives no margins. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The area between the header and the footer of a screen or sheet. Toasts appear at its bottom edge. */
-export function PageBody({ children, isScrollable = true }: PageBodyProps) {
+export function PageBody({ children, isScrollable = true, scrollViewRef }: PageBodyProps) {
   return (
     <View flex={1}>
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           contentContainerStyle={SCROLL_CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"

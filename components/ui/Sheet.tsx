@@ -14,7 +14,7 @@ interface SheetProps extends SheetHeaderProps, PageBodyProps {
 }
 
 /** The content of a route that the root stack presents as a native sheet. */
-export function Sheet({ footer, children, isScrollable, ...headerProps }: SheetProps) {
+export function Sheet({ footer, children, isScrollable, scrollViewRef, ...headerProps }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -34,7 +34,9 @@ export function Sheet({ footer, children, isScrollable, ...headerProps }: SheetP
     >
       <ContentColumn flex={1} paddingBottom={insets.bottom}>
         <SheetHeader {...headerProps} />
-        <PageBody isScrollable={isScrollable}>{children}</PageBody>
+        <PageBody isScrollable={isScrollable} scrollViewRef={scrollViewRef}>
+          {children}
+        </PageBody>
         {footer ? (
           <YStack paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$md" gap="$sm">
             {footer}

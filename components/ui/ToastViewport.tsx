@@ -27,14 +27,7 @@ function ToastContent({ toast, handleClose }: Omit<ToastItemRenderProps, 'index'
       {toast.type === 'success' && <Icon name="checkCircle" size={18} color="$toastSuccessColor" />}
       {toast.type === 'info' && <Icon name="info" size={18} color="$toastActionColor" />}
       {toast.type === 'error' && <Icon name="alert" size={18} color="$toastErrorColor" />}
-      <Text
-        flex={1}
-        paddingVertical="$md"
-        fontSize={14}
-        lineHeight={19}
-        color="$toastColor"
-        numberOfLines={3}
-      >
+      <Text flex={1} marginVertical="$md" fontSize={14} lineHeight={19} color="$toastColor" numberOfLines={3}>
         {String(toast.title)}
       </Text>
       {action && (

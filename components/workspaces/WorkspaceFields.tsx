@@ -7,7 +7,6 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_PRIORITY_COUNT } from '@/lib/ranking';
 
 import type { WorkspaceFormInput, WorkspaceFormOutput } from './workspaceFormSchema';
-import { WorkspaceListPicker } from './WorkspaceListPicker';
 
 interface WorkspaceFieldsProps {
   control: Control<WorkspaceFormInput, unknown, WorkspaceFormOutput>;
@@ -67,17 +66,6 @@ export function WorkspaceFields({ control, shouldFocusName }: WorkspaceFieldsPro
               }
             />
           </RowGroup>
-        )}
-      />
-      <Controller
-        control={control}
-        name="listIds"
-        render={({ field, fieldState }) => (
-          <WorkspaceListPicker
-            listIds={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
         )}
       />
     </>

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
+import { type FieldErrors, useController, useForm } from 'react-hook-form';
+import { Keyboard, type ScrollView, View } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { DiscardGuard } from '@/components/app/DiscardGuard';
@@ -25,6 +25,7 @@ import {
   type WorkspaceFormInput,
   type WorkspaceFormOutput,
 } from './workspaceFormSchema';
+import { WorkspaceListPicker } from './WorkspaceListPicker';
 
 interface WorkspaceFormProps {
   title: string;
@@ -55,19 +56,31 @@ export function WorkspaceForm({ title, workspace, isMissing }: WorkspaceFormProp
     defaultValues: getDefaultValues(workspace, lists),
     resolver: zodResolver(createWorkspaceFormSchema(lists)),
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const { value: listIds, onChange: changeListIds } = useController({ control, name: 'listIds' }).field;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const listsOffsetRef = useRef(0);
 
   function saveWorkspace(fields: WorkspaceFormOutput) {
     if (!workspace || isMissing) createWorkspace(store, fields);
     else if (isDirty) editWorkspace(store, workspace.id, fields);
   }
 
-  // The keyboard would cover the error of the lists. An invalid text field is focused again afterwards.
-  const submitForm = handleSubmit(saveWorkspace, Keyboard.dismiss);
+  /** An invalid text field receives focus. The lists cannot, and may be offscreen or behind the keyboard. */
+  function revealListsError({ name, description }: FieldErrors<WorkspaceFormInput>) {
+    if (name || description) return;
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: listsOffsetRef.current });
+  }
+
+  function submitForm() {
+    void handleSubmit(saveWorkspace, revealListsError)();
+  }
 
   return (
     <Sheet
       title={title}
+      scrollViewRef={scrollViewRef}
       leftAction={{ label: 'Cancel', onPress: router.back }}
       rightAction={{ label: 'Save', onPress: submitForm, isDisabled: isSubmitting || isSubmitSuccessful }}
     >
@@ -80,6 +93,13 @@ export function WorkspaceForm({ title, workspace, isMissing }: WorkspaceFormProp
           />
         )}
         <WorkspaceFields control={control} shouldFocusName={!workspace} />
+        <View
+          onLayout={({ nativeEvent }) => {
+            listsOffsetRef.current = nativeEvent.layout.y;
+          }}
+        >
+          <WorkspaceListPicker listIds={listIds} error={errors.listIds?.message} onChange={changeListIds} />
+        </View>
         {workspace && !isMissing && (
           <Button
             variant="destructive"

@@ -6,6 +6,7 @@ import { RankBadge } from '@/components/ui/RankBadge';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { getSelectedLists } from '@/lib/scopes/listSelection';
 import { getDisplayTitle } from '@/lib/tasks/title';
 import { formatCount } from '@/lib/text/plural';
@@ -27,6 +28,7 @@ const FRAME = {
 export function WorkspaceStatus({ workspace }: { workspace: Scope }) {
   const ranking = useFocusedSelector((state) => selectRanking(state, workspace.id));
   const lists = useAppSelector((state) => state.lists);
+  const isNarrow = useIsNarrowLayout();
   const { rankedTasks, otherTasks, remainingComparisonCount } = ranking;
 
   if (rankedTasks.length > 0) {
@@ -47,12 +49,14 @@ export function WorkspaceStatus({ workspace }: { workspace: Scope }) {
         <Text variant="row" flex={1} color="$accentColor">
           {`${formatCount(remainingComparisonCount, 'comparison')} left`}
         </Text>
-        <View aria-hidden width="22%">
-          <ProgressBar
-            label="Finding your #1"
-            progress={1 - remainingComparisonCount / (otherTasks.length - 1)}
-          />
-        </View>
+        {!isNarrow && (
+          <View aria-hidden width="22%">
+            <ProgressBar
+              label="Finding your #1"
+              progress={1 - remainingComparisonCount / (otherTasks.length - 1)}
+            />
+          </View>
+        )}
       </XStack>
     );
   }

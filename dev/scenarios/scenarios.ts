@@ -27,6 +27,11 @@ export const SCENARIOS = {
   onboarding: { description: 'A new install', permissionStatus: 'undetermined' },
   denied: { description: 'Access to Reminders is off', permissionStatus: 'denied' },
   empty: { description: 'No reminders', hasSampleTasks: false },
+  'no-lists': {
+    description: 'Three workspaces, but no reminder lists',
+    answers: RANKED_ANSWERS,
+    injectFaults: ({ reminders }) => reminders.importState({ lists: [], tasks: [] }),
+  },
   unranked: { description: 'Eight tasks today, no answers' },
   confirmed: { description: 'Today has its #1 and asks about #2', answers: { today: { answerCount: 7 } } },
   ranked: { description: 'Today’s top 3 and three workspaces', answers: RANKED_ANSWERS },

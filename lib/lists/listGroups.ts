@@ -7,7 +7,7 @@ import type { ReminderList } from '@/types/reminderList';
 
 import { formatListName } from './listName';
 
-export interface ListEntry {
+interface ListEntry {
   list: ReminderList;
   /** The list's name without its group's prefix. */
   label: string;

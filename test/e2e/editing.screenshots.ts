@@ -59,6 +59,18 @@ test('New Reminder', async ({ app, page }) => {
   await app.captureScreen('new-reminder-discard');
 });
 
+test('New Reminder in a workspace', async ({ app }) => {
+  await app.openScenario('ranked', '/new-reminder?scopeId=house-move');
+  await app.pressButton(/^List/);
+  await app.pressMenuItem('Health');
+  await app.captureScreen('new-reminder-other-list');
+  await app.pressButton(/^Due/);
+  await app.captureScreen('new-reminder-due-date');
+  await app.openScenario('no-lists', '/workspaces/house-move');
+  await app.pressButton('Add reminder');
+  await app.captureScreen('new-reminder-no-lists');
+});
+
 test('reschedule', async ({ app }) => {
   await app.openScenario('ranked', getReschedulePath(['prepare-the-kickoff-slides']));
   await app.captureScreen('reschedule', ALL_DEVICES);
@@ -69,4 +81,6 @@ test('reschedule', async ({ app }) => {
     getReschedulePath(['take-out-the-recycling', 'file-the-quarterly-tax-return']),
   );
   await app.captureScreen('reschedule-several-repeating');
+  await app.openScenario('ranked', getReschedulePath(['read-the-new-travel-policy']));
+  await app.captureScreen('reschedule-read-only');
 });

@@ -18,7 +18,8 @@ test('Plan Tomorrow', async ({ app, page }) => {
 });
 
 test('Plan with 5,000 tasks', async ({ app }) => {
-  await app.openScenario('huge', '/plan?day=today');
+  await app.openScenario('huge');
+  await app.pressButton('Plan');
   await app.pressButton(/^Birthdays/);
   await app.captureScreen('plan-huge');
 });
@@ -26,4 +27,6 @@ test('Plan with 5,000 tasks', async ({ app }) => {
 test('Plan without tasks', async ({ app }) => {
   await app.openScenario('empty', '/plan?day=today');
   await app.captureScreen('plan-empty');
+  await app.openScenario('no-lists', '/plan?day=today');
+  await app.captureScreen('plan-no-lists');
 });

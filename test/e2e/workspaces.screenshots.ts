@@ -14,10 +14,23 @@ test('workspaces', async ({ app, page }) => {
   await app.captureScreen('workspace-delete');
 });
 
-test('the first workspace', async ({ app }) => {
+test('the first workspace', async ({ app, page }) => {
   await app.openScenario('unranked', '/workspaces');
   await app.captureScreen('workspaces-empty');
   await app.pressButton('New workspace');
   await app.pressButton('Save');
   await app.captureScreen('workspace-form-errors');
+  await page.getByLabel('Name').fill('🏡 Renovating the kitchen and the bathroom before the summer');
+  await app.pressButton('Save');
+  await app.captureScreen('workspace-form-lists-error');
+  await page.getByRole('checkbox', { name: 'Home' }).click();
+  await app.pressButton('Save');
+  await app.captureScreen('workspaces-long-name', ['phone', 'smallPhone']);
+});
+
+test('missing lists and workspaces', async ({ app }) => {
+  await app.openScenario('no-lists', '/workspaces');
+  await app.captureScreen('workspaces-no-lists');
+  await app.openScenario('ranked', '/workspace-form?scopeId=unknown');
+  await app.captureScreen('workspace-form-not-found');
 });

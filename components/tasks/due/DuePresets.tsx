@@ -42,6 +42,7 @@ export function DuePresets({ onSelect }: { onSelect: (change: DueChange, preset:
               gap={10}
               paddingVertical="$md"
               paddingLeft="$md"
+              paddingRight="$xs"
               onPress={() => onSelect(change, preset)}
             >
               <Icon name={icon} color="$accentColor" />
