@@ -1,4 +1,6 @@
-import { Inflate } from 'fflate';
+import fc from 'fast-check';
+import { Deflate, Inflate } from 'fflate';
+import times from 'lodash/times';
 
 import { createPayload } from '@/lib/sync/payload';
 import { buildComparison, buildDayMembership, buildWorkspace } from '@/test/builders';
@@ -23,6 +25,37 @@ const PAYLOAD = createPayload({
 
 test('decodes what it encodes', () => {
   expect(decodePayload('phone', encodePayload(PAYLOAD))).toEqual(PAYLOAD);
+});
+
+function buildChainPayload(comparisonCount) {
+  const comparisons = times(comparisonCount, (index) => buildComparison(`task-${index}>task-${index + 1}`));
+  return createPayload({ ...PAYLOAD, tables: { ...PAYLOAD.tables, comparisons } });
+}
+
+test('decodes a payload that reuses segments of an earlier one', () => {
+  encodePayload(buildChainPayload(1_000));
+  const payload = buildChainPayload(1_001);
+
+  expect(decodePayload('phone', encodePayload(payload))).toEqual(payload);
+});
+
+test('compresses under a tenth of a large payload again after one answer', () => {
+  encodePayload(buildChainPayload(5_000));
+  const pushSpy = jest.spyOn(Deflate.prototype, 'push');
+
+  const json = decompressText(encodePayload(buildChainPayload(5_001)).slice('1:'.length));
+
+  const compressedByteCount = pushSpy.mock.calls.reduce((total, [chunk]) => total + chunk.length, 0);
+  expect(compressedByteCount).toBeLessThan(json.length / 10);
+});
+
+test('restores any sequence of segments', () => {
+  fc.assert(
+    fc.property(fc.array(fc.string({ unit: 'grapheme', maxLength: 300, size: 'max' })), (segments) => {
+      expect(decompressText(compressText(...segments))).toBe(segments.join(''));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });
 
 test('rejects the payload at every truncation', () => {

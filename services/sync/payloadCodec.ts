@@ -22,6 +22,12 @@ const bodySchema = z.object({
 
 export type PayloadProblem = 'newerFormat' | 'unreadablePayload';
 
+/** Splits before each table and after every 1,000 values, so appending a record changes only a few segments. */
+function splitIntoSegments(json: string): string[] {
+  const tables = json.split(/(?="(?:strings|rows|scopes|dayMemberships)":)/);
+  return tables.flatMap((table) => table.match(/(?:[^,]*,){1,1000}|[^,]+/g) ?? []);
+}
+
 /** Returns `<format version>:<compressed JSON>`. */
 export function encodePayload({ writtenAt, watermarks, restoredFrom, tables }: Payload): string {
   const body: z.infer<typeof bodySchema> = {
@@ -32,7 +38,7 @@ export function encodePayload({ writtenAt, watermarks, restoredFrom, tables }: P
     scopes: tables.scopes,
     dayMemberships: tables.dayMemberships,
   };
-  return PREFIX + compressText(JSON.stringify(body));
+  return PREFIX + compressText(...splitIntoSegments(JSON.stringify(body)));
 }
 
 /** One invalid record makes the whole payload unreadable: if it were skipped, the merge would take it for purged. */
