@@ -4,7 +4,7 @@ import { taskFieldsSchema, taskSchema } from './task';
 import { timestampSchema } from './versionedRecord';
 
 /** A change to one reminder. `task` is the open task as the user saw it, which makes the operation invertible. */
-export const taskOperationSchema = z.discriminatedUnion('kind', [
+const taskOperationSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['create', 'complete', 'reopen', 'delete']), task: taskSchema }),
   z.object({ kind: z.literal('update'), task: taskSchema, changes: taskFieldsSchema.partial() }),
 ]);

@@ -1,3 +1,4 @@
+import { DAY_ICONS } from '@/components/tasks/dayIcons';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/tones';
 import { formatCount } from '@/lib/text/plural';
@@ -55,7 +56,7 @@ export function selectEmptyStateContent(state: AppState, scope: Scope): EmptySta
       ? `Plan can add your ${formatCount(undatedCount, 'reminder')} with no date.`
       : 'Add one, or plan your day from your lists.';
   return {
-    icon: scope.kind === 'today' ? 'sun' : 'sunrise',
+    icon: DAY_ICONS[scope.kind],
     title: 'No tasks yet',
     text: `Reminders due ${scope.kind} show up here.\n${suggestion}`,
   };

@@ -1,4 +1,5 @@
 import { openReassess, openReschedule, openTask } from '@/components/app/openSheet';
+import { DAY_ICONS } from '@/components/tasks/dayIcons';
 import type { MenuItem, MenuSection } from '@/components/ui/Menu';
 import { DAY_KINDS, DAY_NAMES } from '@/lib/scopes/days';
 import { makeTopTask } from '@/stores/actions/comparisons';
@@ -6,7 +7,7 @@ import { addTasksToDay, removeTasksFromDay } from '@/stores/actions/days';
 import { completeTasks } from '@/stores/actions/tasks';
 import type { AppStore } from '@/stores/appStore';
 import { selectRanking } from '@/stores/selectors/ranking';
-import { selectScopeTasks } from '@/stores/selectors/scopes';
+import { selectIsTaskInDay, selectScopeTasks } from '@/stores/selectors/scopes';
 import { selectIsTaskWritable } from '@/stores/selectors/tasks';
 import type { DayKind, Scope } from '@/types/scope';
 import type { Task } from '@/types/task';
@@ -22,10 +23,10 @@ interface TaskMenuInput {
 
 /** A task in Today's Overdue section can be added to the ranking or removed from the day. */
 function buildDayItems(store: AppStore, day: DayKind, task: Task): MenuItem[] {
-  const { candidates, laterTasks, upcomingTasks, overdueTasks } = selectScopeTasks(store.getState(), day);
+  const state = store.getState();
   const addItem: MenuItem = {
     label: `Add to ${DAY_NAMES[day]}`,
-    icon: day === 'today' ? 'sun' : 'sunrise',
+    icon: DAY_ICONS[day],
     onPress: () => addTasksToDay(store, day, [task.id]),
   };
   const removeItem: MenuItem = {
@@ -33,10 +34,8 @@ function buildDayItems(store: AppStore, day: DayKind, task: Task): MenuItem[] {
     icon: 'minusCircle',
     onPress: () => removeTasksFromDay(store, day, [task.id]),
   };
-  if (overdueTasks.includes(task)) return [addItem, removeItem];
-  return [candidates, laterTasks, upcomingTasks].some((tasks) => tasks.includes(task))
-    ? [removeItem]
-    : [addItem];
+  if (selectScopeTasks(state, day).overdueTasks.includes(task)) return [addItem, removeItem];
+  return [selectIsTaskInDay(state, day, task.id) ? removeItem : addItem];
 }
 
 export function buildTaskMenuSections({ store, scope, task, openTaskMenu }: TaskMenuInput): MenuSection[] {

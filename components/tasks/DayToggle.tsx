@@ -3,17 +3,14 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
 import { DAY_NAMES } from '@/lib/scopes/days';
 import { addTasksToDay, removeTasksFromDay } from '@/stores/actions/days';
-import { selectScopeTasks } from '@/stores/selectors/scopes';
+import { selectIsTaskInDay } from '@/stores/selectors/scopes';
 import type { DayKind } from '@/types/scope';
 
-const DAY_ICONS = { today: 'sun', tomorrow: 'sunrise' } as const;
+import { DAY_ICONS } from './dayIcons';
 
 export function DayToggle({ day, taskId }: { day: DayKind; taskId: string }) {
   const store = useAppStore();
-  const isInDay = useAppSelector((state) => {
-    const { candidates, laterTasks, upcomingTasks } = selectScopeTasks(state, day);
-    return [candidates, laterTasks, upcomingTasks].some((tasks) => tasks.some(({ id }) => id === taskId));
-  });
+  const isInDay = useAppSelector((state) => selectIsTaskInDay(state, day, taskId));
   const dayName = DAY_NAMES[day];
 
   return isInDay ? (

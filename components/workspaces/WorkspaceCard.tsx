@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { openScopeEditor } from '@/components/app/openSheet';
-import { getScopePath } from '@/components/app/routes';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { getScopePath } from '@/lib/scopes/scopePath';
 import { getInitial } from '@/lib/text/characters';
 import { formatCount } from '@/lib/text/plural';
 import { selectScopeTasks } from '@/stores/selectors/scopes';

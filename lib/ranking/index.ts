@@ -12,7 +12,7 @@ export { createComparisonEstimator } from './estimate';
 export { explainTopTask, findIntermediateTaskIds } from './explanation';
 export type { ExplanationRow } from './explanation';
 export { findBuriedTasks, findCycles, findWeakTopTask } from './health';
-export type { BuriedTask, Cycle, WeakTopTask } from './health';
+export type { BuriedTask, WeakTopTask } from './health';
 export { compareNewestFirst, sortByTieOrder } from './order';
 export { findReachableIds } from './reachability';
 export type { Ranking, RankingInput } from './types';

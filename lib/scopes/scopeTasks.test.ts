@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.js */
 import { buildDayMembership, buildList, buildTask, buildWorkspace } from '@/test/builders';
 import { buildDueDate, parseLocalTime, setTimeZone, TIME_ZONES } from '@/test/timeZone';
 

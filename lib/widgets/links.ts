@@ -1,10 +1,11 @@
+import { getScopePath } from '@/lib/scopes/scopePath';
 import type { Scope } from '@/types/scope';
 
-export const ROOT_URL = 'foremost:///';
+const URL_ORIGIN = 'foremost://';
+export const ROOT_URL = `${URL_ORIGIN}/`;
 
-export function getScopeUrl({ id, kind }: Scope): string {
-  if (kind === 'workspace') return `${ROOT_URL}workspaces/${encodeURIComponent(id)}`;
-  return kind === 'today' ? ROOT_URL : `${ROOT_URL}tomorrow`;
+export function getScopeUrl(scope: Scope): string {
+  return URL_ORIGIN + getScopePath(scope);
 }
 
 export function getTaskUrl(taskId: string): string {

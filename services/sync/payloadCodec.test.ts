@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Deflate, Inflate } from 'fflate';
 import times from 'lodash/times';
 

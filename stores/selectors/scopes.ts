@@ -2,7 +2,7 @@ import { countCompletedTasks } from '@/lib/scopes/completedCount';
 import { createEmptyScopeTasks, getScopeTasks } from '@/lib/scopes/scopeTasks';
 import type { AppState } from '@/stores/appStore';
 import type { OpenReview } from '@/types/review';
-import type { Scope } from '@/types/scope';
+import type { DayKind, Scope } from '@/types/scope';
 
 import { createScopeSelector, createSelector } from './createSelector';
 import { selectFinishedTasks, selectOpenTasks } from './tasks';
@@ -53,6 +53,12 @@ export const selectScopeTasks = createScopeSelector((scopeId) =>
     input ? getScopeTasks(input) : createEmptyScopeTasks(),
   ),
 );
+
+/** Returns false for a task that is only in Today's Overdue section. */
+export function selectIsTaskInDay(state: AppState, day: DayKind, taskId: string): boolean {
+  const { candidates, laterTasks, upcomingTasks } = selectScopeTasks(state, day);
+  return [candidates, laterTasks, upcomingTasks].some((tasks) => tasks.some(({ id }) => id === taskId));
+}
 
 export function selectCompletedCount(state: AppState, scopeId: string): number {
   const input = selectScopeTasksInput(state, scopeId);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { getScopePath } from '@/components/app/routes';
 import type { IconName } from '@/components/ui/Icon';
 import type { StatusCardProps } from '@/components/ui/StatusCard';
+import { getScopePath } from '@/lib/scopes/scopePath';
 import { getDisplayTitle } from '@/lib/tasks/title';
 import { deleteTaskLosses, removeCycles } from '@/stores/actions/comparisons';
 import { startReview } from '@/stores/actions/reviews';

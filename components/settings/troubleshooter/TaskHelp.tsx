@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { YStack } from 'tamagui';
 
 import { openReassess, openReschedule } from '@/components/app/openSheet';
-import { getScopePath } from '@/components/app/routes';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { RankBadge } from '@/components/ui/RankBadge';
 import { Row } from '@/components/ui/Row';
@@ -11,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
+import { getScopePath } from '@/lib/scopes/scopePath';
 import { getDisplayTitle } from '@/lib/tasks/title';
 import { startFocusSession } from '@/stores/actions/focusSession';
 import { selectIsTaskWritable } from '@/stores/selectors/tasks';

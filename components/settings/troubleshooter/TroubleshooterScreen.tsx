@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View, YStack } from 'tamagui';
 
-import { getScopePath } from '@/components/app/routes';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { SettingsPageHeader } from '@/components/settings/SettingsPageHeader';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
@@ -11,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { getScopePath } from '@/lib/scopes/scopePath';
 import { formatCount } from '@/lib/text/plural';
 import { selectRanking } from '@/stores/selectors/ranking';
 import { selectScopes } from '@/stores/selectors/scopes';
