@@ -59,7 +59,7 @@ function playAnswerFeedback(previousRanking: Ranking, ranking: Ranking): void {
 
 export function ComparisonCard({ scope, ranking, recentAnswer, onAnswer }: ComparisonCardProps) {
   const store = useAppStore();
-  const { isCompact, questionHeight } = useLayoutMetrics();
+  const { isCompact, isShort, questionHeight } = useLayoutMetrics();
   const scopeDate = useScopeDate(scope.kind);
   const choices = ranking.nextChoices;
 
@@ -106,7 +106,7 @@ export function ComparisonCard({ scope, ranking, recentAnswer, onAnswer }: Compa
             task={task}
             badge={getChoiceBadge(ranking, task)}
             impliedDate={scopeDate}
-            isDense={scope.choiceCount === 4}
+            isDense={isShort || scope.choiceCount === 4}
             previousWinner={recentAnswer?.choiceIndex === index ? recentAnswer.winner : undefined}
             onPress={() => submitAnswer(index)}
           />

@@ -61,6 +61,7 @@ export function TopTaskCard({ scope, task, beatenCount }: TopTaskCardProps) {
         >
           Do this first
         </Heading>
+        {isCompact && <UrgencyBars due={task} />}
         <Touchable
           aria-label="Why it’s on top"
           flexDirection="row"
@@ -117,9 +118,11 @@ export function TopTaskCard({ scope, task, beatenCount }: TopTaskCardProps) {
             <DueChip due={{ dueAt: task.dueAt, hasTime: task.hasTime }} surface="gradient" />
           )}
         </Touchable>
-        <View marginLeft="auto">
-          <UrgencyBars due={task} />
-        </View>
+        {!isCompact && (
+          <View marginLeft="auto">
+            <UrgencyBars due={task} />
+          </View>
+        )}
       </XStack>
     </GradientCard>
   );

@@ -18,11 +18,11 @@ test('shows an error instead of an empty app when storage cannot be read', async
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
-test('Try Again opens the app once storage can be read', async () => {
+test('Try again opens the app once storage can be read', async () => {
   const storage = await renderWithFailingReads();
   storage.shouldFailReads = false;
 
-  await pressButton('Try Again');
+  await pressButton('Try again');
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export function LoadGate({ children }: PropsWithChildren) {
         tone="warning"
         title="Couldn’t open your rankings"
         text="Nothing has been changed or deleted. If this keeps happening, restart your device."
-        action={{ label: 'Try Again', icon: 'refresh', onPress: persistence.retryLoad }}
+        action={{ label: 'Try again', icon: 'refresh', onPress: persistence.retryLoad }}
       />
     </Screen>
   );

@@ -35,8 +35,8 @@ test('a failed save is shown until Retry succeeds', async () => {
 });
 
 test.each([
-  ['Add and Sync', 1],
-  ['Not Now', 0],
+  ['Add and sync', 1],
+  ['Not now', 0],
 ])('after an account change, "%s" closes the question and uploads %i keys', async (label, keyCount) => {
   const { store, gateways, services } = await renderApp();
   act(() => setPriorityCount(store, 'today', 5));

@@ -56,8 +56,8 @@ export function StorageBanners() {
           title="Your iCloud account changed"
           text="Sync is paused. Do you want to add this device’s rankings and workspaces to the new account?"
           actions={[
-            { label: 'Add and Sync', onPress: cloudSync.acceptAccountChange },
-            { label: 'Not Now', onPress: cloudSync.declineAccountChange },
+            { label: 'Add and sync', onPress: cloudSync.acceptAccountChange },
+            { label: 'Not now', onPress: cloudSync.declineAccountChange },
           ]}
         />
       )}

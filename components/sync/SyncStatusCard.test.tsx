@@ -56,20 +56,20 @@ test('says that the storage is full', async () => {
   expect(screen.getByText('Sync storage is full')).toBeOnTheScreen();
 });
 
-test('Check Again says that iCloud is still unavailable', async () => {
+test('Check again says that iCloud is still unavailable', async () => {
   const { store } = await renderCard({ isAvailable: false });
 
-  await pressButton('Check Again');
+  await pressButton('Check again');
 
   expect(screen.getByText('iCloud is unavailable')).toBeOnTheScreen();
   expect(store.getState().notice?.message).toBe('Checked again. No change yet.');
 });
 
-test('Check Again shows that sync is on once iCloud is available', async () => {
+test('Check again shows that sync is on once iCloud is available', async () => {
   const { gateways } = await renderCard({ isAvailable: false });
   gateways.cloudSync.isAvailable = true;
 
-  await pressButton('Check Again');
+  await pressButton('Check again');
 
   expect(screen.getByText('iCloud sync is on')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test('resumes a sync that the user left paused', async () => {
   act(() => services.cloudSync.declineAccountChange());
   expect(screen.getByText('Sync is paused')).toBeOnTheScreen();
 
-  await pressButton('Sync with This Account');
+  await pressButton('Sync with this account');
 
   expect(screen.getByText('iCloud sync is on')).toBeOnTheScreen();
 });

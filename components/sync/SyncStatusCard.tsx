@@ -1,6 +1,3 @@
-import { YStack } from 'tamagui';
-
-import { Button } from '@/components/ui/Button';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -25,12 +22,7 @@ export function SyncStatusCard() {
   if (isHealthy) return <StatusCard icon="cloud" tone="success" title={title} text={detail} />;
 
   const action = isPaused
-    ? { label: 'Sync with This Account', onPress: cloudSync.acceptAccountChange }
-    : { label: 'Check Again', onPress: retrySync };
-  return (
-    <YStack gap="$sm">
-      <StatusCard icon="cloudOff" tone="warning" title={title} text={detail} />
-      <Button variant="tinted" {...action} />
-    </YStack>
-  );
+    ? { label: 'Sync with this account', onPress: cloudSync.acceptAccountChange }
+    : { label: 'Check again', onPress: retrySync };
+  return <StatusCard icon="cloudOff" tone="warning" title={title} text={detail} action={action} />;
 }

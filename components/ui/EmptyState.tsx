@@ -33,7 +33,7 @@ export function EmptyState({ icon, tone, title, text, action, secondaryAction }:
       <Text maxWidth={320} marginTop="$sm" textAlign="center" color="$secondaryColor">
         {text}
       </Text>
-      {action && <Button {...action} marginTop="$xl" />}
+      {action && <Button {...action} minWidth={140} marginTop="$xl" />}
       {secondaryAction && <Button {...secondaryAction} variant="plain" marginTop="$md" />}
     </YStack>
   );

@@ -1,9 +1,9 @@
 import { ALL_DEVICES } from './support/AppDriver';
 import { test } from './support/fixtures';
 
-test('Today before #1 is confirmed', async ({ app, page }) => {
+test('Today before #1 is confirmed', async ({ app }) => {
   await app.openScenario('unranked');
-  for (let count = 0; count < 3; count += 1) await page.getByTestId('choice').first().click();
+  for (let count = 0; count < 3; count += 1) await app.pressFirstChoice();
   await app.captureScreen('today-comparing', ALL_DEVICES);
 });
 

@@ -30,7 +30,7 @@ export function ListsCheck({ scope, taskCount }: { scope: Scope; taskCount: numb
         tone="warning"
         title="Reminders has no lists"
         text="Create one in the Reminders app."
-        action={{ label: 'Check Again', onPress: reminders.refreshTasks }}
+        action={{ label: 'Check again', onPress: reminders.refreshTasks }}
       />
     );
   }

@@ -48,6 +48,12 @@ export class AppDriver {
     await itemHandle?.waitForElementState('hidden');
   }
 
+  /** Waits for the input lock to end, because Playwright scrolls the page when it retries a click. */
+  async pressFirstChoice(): Promise<void> {
+    await this.page.getByTestId('choice').first().click();
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
+
   async runDevAction(label: string): Promise<void> {
     await this.pressButton('Dev panel');
     await this.pressMenuItem(label);
@@ -65,6 +71,8 @@ export class AppDriver {
     await this.page.mouse.move(x + (direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE), y, {
       steps: 20,
     });
+    // On iOS the pan gesture cancels the row's press. In the browser, a window blur does.
+    await this.page.evaluate(() => window.dispatchEvent(new Event('blur')));
   }
 
   async swipeRow(target: Locator, direction: 'left' | 'right'): Promise<void> {
