@@ -164,6 +164,34 @@ test('drops a step whose task was deleted in another app', async () => {
   expect(store.getState().undoStack.at(-1).actionName).toBe('Compare');
 });
 
+test('does not overwrite notes that another app changed after the step', async () => {
+  const { store, gateways } = await startRankedDevice();
+  editTask(store, selectTask(store.getState(), 'A'), { notes: 'Edited here' });
+  await waitForWrites();
+  gateways.reminders.database.updateTask('A', { notes: 'Edited in another app' });
+  await waitForWrites();
+
+  undoChange(store);
+  await waitForWrites();
+
+  expect(gateways.reminders.findTask('A').notes).toBe('Edited in another app');
+});
+
+test('does not rewind a repeating task that another app completed again', async () => {
+  const { store, gateways } = await startRankedDevice([
+    buildTask('daily', { dueAt: TODAY, recurrence: 'FREQ=DAILY' }),
+  ]);
+  completeTasks(store, ['daily']);
+  await waitForWrites();
+  gateways.reminders.database.completeTask('daily');
+  await waitForWrites();
+
+  undoChange(store);
+  await waitForWrites();
+
+  expect(gateways.reminders.findTask('daily').dueAt).toBe('2027-01-17');
+});
+
 test('does not overwrite a record that another device changed after the step', async () => {
   const { store } = await startRankedDevice();
   setPriorityCount(store, 'today', 1);
