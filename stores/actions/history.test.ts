@@ -192,6 +192,18 @@ test('does not rewind a repeating task that another app completed again', async 
   expect(gateways.reminders.findTask('daily').dueAt).toBe('2027-01-17');
 });
 
+test('names the tasks that a partly obsolete step leaves unchanged', async () => {
+  const { store, gateways } = await startRankedDevice();
+  rescheduleTasks(store, ['B', 'C'], { date: '2027-01-20' });
+  await waitForWrites();
+  gateways.reminders.database.deleteTask('C');
+  await waitForWrites();
+
+  undoChange(store);
+
+  expect(store.getState().notice.message).toBe('Can’t undo Schedule for “C”. It was changed somewhere else.');
+});
+
 test('does not overwrite a record that another device changed after the step', async () => {
   const { store } = await startRankedDevice();
   setPriorityCount(store, 'today', 1);

@@ -1,5 +1,7 @@
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 
+import { listTitles } from '@/lib/tasks/title';
 import { canApplyOperation } from '@/lib/writes';
 import { applyChange } from '@/stores/applyChange';
 import type { AppState, AppStore } from '@/stores/appStore';
@@ -29,13 +31,19 @@ function hasRecordConflict(tables: RecordTables, expectedRecords: RecordTables):
   return Object.values(conflicts).some((records) => records.length > 0);
 }
 
-function getApplicableOperations(state: AppState, operations: TaskOperation[]): TaskOperation[] {
+/** Returns the operations that still apply, and the obsolete ones. */
+function partitionOperations(state: AppState, operations: TaskOperation[]) {
   const context = {
     tasksById: selectTasksById(state),
     finishedTasks: selectFinishedTasks(state),
     listsById: selectListsById(state),
   };
-  return operations.filter((operation) => canApplyOperation(operation, context));
+  return partition(operations, (operation) => canApplyOperation(operation, context));
+}
+
+function showObsoleteNotice(store: AppStore, source: StackName, subject: string): void {
+  const verb = source === 'undoStack' ? 'undo' : 'redo';
+  showNotice(store, { message: `Can’t ${verb} ${subject}. It was changed somewhere else.`, tone: 'info' });
 }
 
 /** Applies the newest entry of `source` as a new change, and pushes its inverse onto `target`. */
@@ -46,15 +54,11 @@ function applyNewestEntry(store: AppStore, source: StackName, target: StackName)
 
   const { records, expectedRecords, operations } = entry.inversePayload;
   const remainingEntries = state[source].slice(0, -1);
-  const applicableOperations = getApplicableOperations(state, operations);
+  const [applicableOperations, obsoleteOperations] = partitionOperations(state, operations);
   const hasOnlyObsoleteOperations = operations.length > 0 && applicableOperations.length === 0;
   if (hasOnlyObsoleteOperations || hasRecordConflict(state, expectedRecords)) {
-    const verb = source === 'undoStack' ? 'undo' : 'redo';
     store.setState({ [source]: remainingEntries });
-    showNotice(store, {
-      message: `Can’t ${verb} ${entry.actionName}. It was changed somewhere else.`,
-      tone: 'info',
-    });
+    showObsoleteNotice(store, source, entry.actionName);
     return;
   }
 
@@ -69,6 +73,10 @@ function applyNewestEntry(store: AppStore, source: StackName, target: StackName)
     [target]: [...state[target], { ...entry, inversePayload }],
     notice: null,
   });
+  if (obsoleteOperations.length > 0) {
+    const titles = listTitles(obsoleteOperations.map(({ task }) => task));
+    showObsoleteNotice(store, source, `${entry.actionName} for ${titles}`);
+  }
 }
 
 export function undoChange(store: AppStore): void {
