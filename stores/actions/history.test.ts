@@ -192,6 +192,22 @@ test('does not rewind a repeating task that another app completed again', async 
   expect(gateways.reminders.findTask('daily').dueAt).toBe('2027-01-17');
 });
 
+test('recreates a reminder with the notes that it had when undo deleted it', async () => {
+  const { store, gateways } = await startRankedDevice();
+  const findNewTask = () => gateways.reminders.getOpenTasks().find(({ title }) => title === 'D');
+  createTask(store, 'today', NEW_TASK_FIELDS);
+  await waitForWrites();
+  gateways.reminders.database.updateTask(findNewTask().id, { notes: 'Edited in another app' });
+  await waitForWrites();
+  undoChange(store);
+  await waitForWrites();
+
+  redoChange(store);
+  await waitForWrites();
+
+  expect(findNewTask().notes).toBe('Edited in another app');
+});
+
 test('names the tasks that a partly obsolete step leaves unchanged', async () => {
   const { store, gateways } = await startRankedDevice();
   rescheduleTasks(store, ['B', 'C'], { date: '2027-01-20' });

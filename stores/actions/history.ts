@@ -41,6 +41,12 @@ function partitionOperations(state: AppState, operations: TaskOperation[]) {
   return partition(operations, (operation) => canApplyOperation(operation, context));
 }
 
+/** The inverse of a delete recreates `operation.task`, so it must hold the task's current fields. */
+function refreshDeletedTask(state: AppState, operation: TaskOperation): TaskOperation {
+  const task = selectTasksById(state).get(operation.task.id);
+  return operation.kind === 'delete' && task ? { ...operation, task } : operation;
+}
+
 function showObsoleteNotice(store: AppStore, source: StackName, subject: string): void {
   const verb = source === 'undoStack' ? 'undo' : 'redo';
   showNotice(store, { message: `Can’t ${verb} ${subject}. It was changed somewhere else.`, tone: 'info' });
@@ -65,7 +71,7 @@ function applyNewestEntry(store: AppStore, source: StackName, target: StackName)
   const tables: RecordTables = state;
   const { nextState, inversePayload } = applyChange(store, {
     tables: buildTables((name) => upsertRecords(tables[name], records[name])),
-    operations: applicableOperations,
+    operations: applicableOperations.map((operation) => refreshDeletedTask(state, operation)),
   });
   store.setState({
     ...nextState,
