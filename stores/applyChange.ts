@@ -2,7 +2,7 @@ import { enqueueWrites, invertOperation } from '@/lib/writes';
 import type { TaskOperation } from '@/types/pendingWrite';
 
 import type { AppState, AppStore } from './appStore';
-import { finishConfirmedReviews } from './finishConfirmedReviews';
+import { finishResolvedReviews } from './finishResolvedReviews';
 import { buildTables, type RecordTables, TOMBSTONE_FIELDS } from './recordTables';
 import { getNextVersion } from './selectors/timestamps';
 import type { InversePayload } from './slices/historySlice';
@@ -39,7 +39,7 @@ export function applyChange(
   );
 
   const previousTables: RecordTables = state;
-  const draftTables: RecordTables = finishConfirmedReviews({ ...state, ...tables, pendingWrites }, version);
+  const draftTables: RecordTables = finishResolvedReviews({ ...state, ...tables, pendingWrites }, version);
   const nextTables = buildTables((name) =>
     draftTables[name] === previousTables[name]
       ? previousTables[name]

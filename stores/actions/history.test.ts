@@ -2,12 +2,11 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { selectRanking } from '@/stores/selectors/ranking';
-import { selectOpenReviews, selectScopes } from '@/stores/selectors/scopes';
+import { selectScopes } from '@/stores/selectors/scopes';
 import { selectTask } from '@/stores/selectors/tasks';
 import { answerPairs, getStoredPairs } from '@/test/answerPairs';
-import { buildList, buildTask, buildTasks } from '@/test/builders';
-import { createFakeGateways } from '@/test/fakes/createFakeGateways';
-import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
+import { buildTask } from '@/test/builders';
+import { NEW_TASK_FIELDS, startRankedDevice, TODAY, waitForWrites } from '@/test/rankedDevice';
 import { startTestDevice } from '@/test/startTestDevice';
 
 import { answerComparison, makeTopTask, reassessTasks, resetScope } from './comparisons';
@@ -16,25 +15,6 @@ import { redoChange, undoChange } from './history';
 import { startReview } from './reviews';
 import { createWorkspace, setPriorityCount } from './scopes';
 import { completeTasks, createTask, deleteTasks, editTask, moveTasks, rescheduleTasks } from './tasks';
-
-const TODAY = '2027-01-15';
-
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 15, 9) }));
-
-/** Starts a device whose Today is ranked A, B, C. */
-async function startRankedDevice(extraTasks = []) {
-  const reminders = new FakeRemindersGateway({
-    lists: [buildList(), buildList({ id: 'other-account', accountName: 'Exchange' })],
-    tasks: [...buildTasks(['A', 'B', 'C'], { dueAt: TODAY }), ...extraTasks],
-  });
-  const device = await startTestDevice(createFakeGateways({ reminders }));
-  answerPairs(device.store, ['A>B', 'B>C']);
-  return device;
-}
-
-function waitForWrites() {
-  return jest.advanceTimersByTimeAsync(15_000);
-}
 
 /** Returns what the user can observe, by title, because an undo can give a reminder a new id. */
 async function getObservableState({ store, gateways }) {
@@ -53,15 +33,6 @@ async function getObservableState({ store, gateways }) {
     }),
   };
 }
-
-const NEW_TASK_FIELDS = {
-  title: 'D',
-  notes: null,
-  listId: 'list-1',
-  dueAt: TODAY,
-  hasTime: false,
-  recurrence: null,
-};
 
 test.each([
   ['Complete', (store) => completeTasks(store, ['A', 'B'])],
@@ -149,109 +120,6 @@ test('records no step for a change that modifies nothing', async () => {
   setPriorityCount(store, 'today', 3);
 
   expect(store.getState().undoStack).toHaveLength(2);
-});
-
-test('drops a step whose task was deleted in another app', async () => {
-  const { store, gateways } = await startRankedDevice();
-  rescheduleTasks(store, ['C'], { date: '2027-01-20' });
-  await waitForWrites();
-  gateways.reminders.database.deleteTask('C');
-  await waitForWrites();
-
-  undoChange(store);
-
-  expect(store.getState().notice.message).toMatch(/Can’t undo Schedule/);
-  expect(store.getState().undoStack.at(-1).actionName).toBe('Compare');
-});
-
-test('does not overwrite notes that another app changed after the step', async () => {
-  const { store, gateways } = await startRankedDevice();
-  editTask(store, selectTask(store.getState(), 'A'), { notes: 'Edited here' });
-  await waitForWrites();
-  gateways.reminders.database.updateTask('A', { notes: 'Edited in another app' });
-  await waitForWrites();
-
-  undoChange(store);
-  await waitForWrites();
-
-  expect(gateways.reminders.findTask('A').notes).toBe('Edited in another app');
-});
-
-test('does not rewind a repeating task that another app completed again', async () => {
-  const { store, gateways } = await startRankedDevice([
-    buildTask('daily', { dueAt: TODAY, recurrence: 'FREQ=DAILY' }),
-  ]);
-  completeTasks(store, ['daily']);
-  await waitForWrites();
-  gateways.reminders.database.completeTask('daily');
-  await waitForWrites();
-
-  undoChange(store);
-  await waitForWrites();
-
-  expect(gateways.reminders.findTask('daily').dueAt).toBe('2027-01-17');
-});
-
-test('recreates a reminder with the notes that it had when undo deleted it', async () => {
-  const { store, gateways } = await startRankedDevice();
-  const findNewTask = () => gateways.reminders.getOpenTasks().find(({ title }) => title === 'D');
-  createTask(store, 'today', NEW_TASK_FIELDS);
-  await waitForWrites();
-  gateways.reminders.database.updateTask(findNewTask().id, { notes: 'Edited in another app' });
-  await waitForWrites();
-  undoChange(store);
-  await waitForWrites();
-
-  redoChange(store);
-  await waitForWrites();
-
-  expect(findNewTask().notes).toBe('Edited in another app');
-});
-
-test('names the tasks that a partly obsolete step leaves unchanged', async () => {
-  const { store, gateways } = await startRankedDevice();
-  rescheduleTasks(store, ['B', 'C'], { date: '2027-01-20' });
-  await waitForWrites();
-  gateways.reminders.database.deleteTask('C');
-  await waitForWrites();
-
-  undoChange(store);
-
-  expect(store.getState().notice.message).toBe('Can’t undo Schedule for “C”. It was changed somewhere else.');
-});
-
-test('does not overwrite a record that another device changed after the step', async () => {
-  const { store } = await startRankedDevice();
-  setPriorityCount(store, 'today', 1);
-  store.setState(({ scopes }) => ({
-    scopes: scopes.map((scope) => ({ ...scope, k: 5, updatedBy: 'ipad' })),
-  }));
-
-  undoChange(store);
-
-  expect(store.getState().scopes[0].k).toBe(5);
-});
-
-test('reopens a review and restores its cleanup when its last answer is undone', async () => {
-  const { store } = await startRankedDevice();
-  startReview(store, 'today');
-  answerPairs(store, ['B>A', 'C>B']);
-
-  undoChange(store);
-
-  expect(selectOpenReviews(store.getState())).toHaveLength(1);
-  expect(getStoredPairs(store)).toEqual(['A>B', 'B>C', 'B>A']);
-});
-
-test('ends a review when a deletion in another app leaves one task undefeated', async () => {
-  const { store, gateways } = await startRankedDevice();
-  startReview(store, 'today');
-  answerPairs(store, ['B>A']);
-
-  gateways.reminders.database.deleteTask('C');
-  await waitForWrites();
-
-  expect(selectOpenReviews(store.getState())).toEqual([]);
 });
 
 test('lets a new answer win after the clock was set back', async () => {

@@ -1,7 +1,7 @@
 import { deleteComparisons, isInOpenReview } from '@/lib/ranking';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
-import { closeReview, finishConfirmedReviews } from '@/stores/finishConfirmedReviews';
+import { closeReview, finishResolvedReviews } from '@/stores/finishResolvedReviews';
 import { type RecordTables, upsertRecords } from '@/stores/recordTables';
 import { selectOpenReview, selectOpenReviews } from '@/stores/selectors/scopes';
 import { getNextVersion } from '@/stores/selectors/timestamps';
@@ -40,9 +40,9 @@ export function cancelReview(store: AppStore, scopeId: string): void {
   });
 }
 
-/** Ends the reviews whose #1 became confirmed without a user action, for example through a refresh. */
+/** Ends the reviews that became resolved without a user action, for example through a refresh. */
 export function settleReviews(store: AppStore): void {
   const state = store.getState();
   if (selectOpenReviews(state).length === 0) return;
-  store.setState(finishConfirmedReviews(state, getNextVersion(store)));
+  store.setState(finishResolvedReviews(state, getNextVersion(store)));
 }

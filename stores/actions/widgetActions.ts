@@ -6,7 +6,7 @@ import { getActionAge, isSameOccurrence, UNDO_INTERVAL_MS } from '@/lib/widgets/
 import { replayAnswer } from '@/lib/widgets/replay';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
-import { closeReview } from '@/stores/finishConfirmedReviews';
+import { closeReview } from '@/stores/finishResolvedReviews';
 import { selectOpenReviews } from '@/stores/selectors/scopes';
 import { selectFinishedTasks } from '@/stores/selectors/tasks';
 import { selectWidgetTasks } from '@/stores/selectors/widgets';

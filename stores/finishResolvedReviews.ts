@@ -10,11 +10,17 @@ export function closeReview(reviews: Review[], scopeId: string): Review[] {
   return reviews.map((review) => (review.id === scopeId ? { ...review, deleted: true } : review));
 }
 
-/** Returns `state` with each review whose #1 is confirmed closed, and its comparisons merged with the older ones. */
-export function finishConfirmedReviews(state: AppState, version: Version): AppState {
+/** A scope without candidates has nothing left to review, unless the cause is a fetch that returned nothing. */
+function isReviewResolved(state: AppState, scopeId: string): boolean {
+  const { rankedTasks, otherTasks } = selectRanking(state, scopeId);
+  return rankedTasks.length > 0 || (otherTasks.length === 0 && state.fetchedTasks.length > 0);
+}
+
+/** Returns `state` with each resolved review closed, and its comparisons merged with the older ones. */
+export function finishResolvedReviews(state: AppState, version: Version): AppState {
   let result = state;
   for (const review of selectOpenReviews(state)) {
-    if (selectRanking(result, review.scopeId).rankedTasks.length === 0) continue;
+    if (!isReviewResolved(result, review.scopeId)) continue;
     const otherReviews = selectOpenReviews(result).filter(({ scopeId }) => scopeId !== review.scopeId);
     result = {
       ...result,
