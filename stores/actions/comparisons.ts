@@ -4,15 +4,15 @@ import {
   type ExplanationRow,
   findIntermediateTaskIds,
   findUndefeatedTasks,
+  isInOpenReview,
   recordComparisons,
 } from '@/lib/ranking';
 import { describeIntermediateTask, describeTasks, quoteTitle } from '@/lib/tasks/title';
 import { formatCount } from '@/lib/text/plural';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
-import { isVisibleInScope } from '@/stores/selectors/comparisons';
 import { selectRankingInput } from '@/stores/selectors/ranking';
-import { selectOpenReviews, selectScopeTasks } from '@/stores/selectors/scopes';
+import { selectOpenReview, selectOpenReviews, selectScopeTasks } from '@/stores/selectors/scopes';
 import { selectTask, selectTasks } from '@/stores/selectors/tasks';
 import { getNextVersion } from '@/stores/selectors/timestamps';
 import type { Comparison } from '@/types/comparison';
@@ -52,10 +52,10 @@ function deleteVisibleComparisons(
   scopeId: string | null,
   isMatch: (comparison: Comparison) => boolean,
 ): Comparison[] {
-  const openReviews = selectOpenReviews(state);
+  const otherReviews = selectOpenReviews(state).filter((review) => review.scopeId !== scopeId);
   return deleteComparisons(
     state.comparisons,
-    (comparison) => isMatch(comparison) && isVisibleInScope(comparison, scopeId, openReviews),
+    (comparison) => isMatch(comparison) && !isInOpenReview(comparison, otherReviews),
   );
 }
 
@@ -107,11 +107,16 @@ export function deleteTopTaskWin(
   deleteComparisonsById(store, [comparison.id], message);
 }
 
-/** Deletes every comparison of the tasks, including those with finished tasks. */
+/**
+ * Deletes every comparison of the tasks, including those with finished tasks. During a review of the scope it keeps
+ * the comparisons from before the review, which Cancel restores.
+ */
 export function reassessTasks(store: AppStore, scopeId: string | null, taskIds: string[]): void {
   const state = store.getState();
   const tasks = selectTasks(state, taskIds);
   const ids = new Set(tasks.map((task) => task.id));
+  const review = scopeId === null ? undefined : selectOpenReview(state, scopeId);
+  const minCreatedAt = review?.reviewStartedAt ?? 0;
   commitChange(store, {
     actionName: 'Reassess',
     message: `Reassessing ${describeTasks(tasks)}`,
@@ -119,7 +124,8 @@ export function reassessTasks(store: AppStore, scopeId: string | null, taskIds: 
       comparisons: deleteVisibleComparisons(
         state,
         scopeId,
-        ({ winnerId, loserId }) => ids.has(winnerId) || ids.has(loserId),
+        ({ winnerId, loserId, createdAt }) =>
+          createdAt >= minCreatedAt && (ids.has(winnerId) || ids.has(loserId)),
       ),
     },
   });

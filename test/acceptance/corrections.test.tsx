@@ -75,6 +75,28 @@ describe('Review', () => {
     expect(getTopTaskTitle()).toBe('A');
   });
 
+  test('lists only its own comparisons in Reassess', async () => {
+    await renderToday(['A', 'B', 'C'], ['A>B', 'B>C']);
+    await pressOverflowItem('Review');
+    await chooseTask('B');
+
+    await pressTaskMenuItem('A', 'Reassess');
+
+    expect(screen.getByTestId('comparison-row')).toHaveTextContent(/Lost toB/);
+  });
+
+  test('restores the earlier ranking on Cancel after a task was reassessed', async () => {
+    const { store } = await renderToday(['A', 'B', 'C'], ['A>B', 'B>C']);
+    await pressOverflowItem('Review');
+    await chooseTask('B');
+    await pressTaskMenuItem('B', 'Reassess');
+    await pressButton('Reassess all');
+
+    await pressButton('Cancel');
+
+    expect(getStoredPairs(store)).toEqual(['A>B', 'B>C']);
+  });
+
   test('is offered under a #1 that won only on ties', async () => {
     await renderToday(['A', 'B']);
     await pressButton('Can’t decide');
