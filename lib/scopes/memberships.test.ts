@@ -4,26 +4,24 @@ import { rescheduleMembership, setMemberships } from './memberships';
 
 const DATE = '2027-01-08';
 
+function buildDueDates(dueAt: string | null) {
+  return { previousDue: { dueAt: '2027-01-09', hasTime: false }, due: { dueAt, hasTime: false } };
+}
+
 test('deletes the membership of a task postponed past its day', () => {
-  const result = rescheduleMembership(
-    buildDayMembership('A', DATE),
-    { dueAt: '2027-01-11', hasTime: false },
-    DATE,
-  );
+  const result = rescheduleMembership(buildDayMembership('A', DATE), buildDueDates('2027-01-11'), DATE);
 
   expect(result.deleted).toBe(true);
 });
 
 test('keeps the membership of a task whose date is removed', () => {
-  expect(
-    rescheduleMembership(buildDayMembership('A', DATE), { dueAt: null, hasTime: false }, DATE).deleted,
-  ).toBe(false);
+  expect(rescheduleMembership(buildDayMembership('A', DATE), buildDueDates(null), DATE).deleted).toBe(false);
 });
 
 test('lifts the removal of a task that is scheduled for that day again', () => {
   const removal = buildDayMembership('A', DATE, { removed: true });
 
-  expect(rescheduleMembership(removal, { dueAt: DATE, hasTime: false }, DATE).deleted).toBe(true);
+  expect(rescheduleMembership(removal, buildDueDates(DATE), DATE).deleted).toBe(true);
 });
 
 test('updates the existing record of a task and date', () => {

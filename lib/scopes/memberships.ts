@@ -35,15 +35,20 @@ export function isMember(
   return !dependsOnDueDate || membership.dueAt === task.dueAt;
 }
 
-/** Returns `membership` after its task moved to `due`: a removal is lifted, and a postponed task leaves the day. */
+/**
+ * Returns `membership` after its task moved from `previousDue` to `due`. A removal is lifted when the task becomes
+ * due on its date, and a task that moves to a later date leaves the day.
+ */
 export function rescheduleMembership(
   membership: DayMembership,
-  due: DueDate,
+  { previousDue, due }: { previousDue: DueDate; due: DueDate },
   currentDate: string,
 ): DayMembership {
   const dueDate = getDueCalendarDate(due);
-  const isPostponed = dueDate !== null && dueDate > membership.date && dueDate > currentDate;
-  if (membership.removed || isPostponed) return { ...membership, deleted: true };
+  if (membership.removed) return dueDate === membership.date ? { ...membership, deleted: true } : membership;
+
+  const isDueLater = dueDate !== null && dueDate > membership.date && dueDate > currentDate;
+  if (isDueLater && dueDate !== getDueCalendarDate(previousDue)) return { ...membership, deleted: true };
   return { ...membership, dueAt: due.dueAt, isDeferred: false };
 }
 

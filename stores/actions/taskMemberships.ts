@@ -5,6 +5,7 @@ import { getSelectedLists } from '@/lib/scopes/listSelection';
 import { rescheduleMembership, setMemberships } from '@/lib/scopes/memberships';
 import type { AppStore } from '@/stores/appStore';
 import { selectScope } from '@/stores/selectors/scopes';
+import { indexById, selectTasksById } from '@/stores/selectors/tasks';
 import type { DayMembership } from '@/types/dayMembership';
 import type { Task } from '@/types/task';
 
@@ -19,11 +20,14 @@ export function rescheduleMemberships(
   rescheduledTasks: Task[],
   { isDeferred }: ScheduleOptions,
 ): DayMembership[] {
+  const state = store.getState();
   const date = getCalendarDate(store.getNow());
-  const tasksById = new Map(rescheduledTasks.map((task) => [task.id, task]));
-  const memberships = store.getState().dayMemberships.map((membership) => {
-    const task = tasksById.get(membership.taskId);
-    return task && !membership.deleted ? rescheduleMembership(membership, task, date) : membership;
+  const rescheduledTasksById = indexById(rescheduledTasks);
+  const memberships = state.dayMemberships.map((membership) => {
+    const previousDue = selectTasksById(state).get(membership.taskId);
+    const due = rescheduledTasksById.get(membership.taskId);
+    if (!previousDue || !due || membership.deleted) return membership;
+    return rescheduleMembership(membership, { previousDue, due }, date);
   });
   if (!isDeferred) return memberships;
 

@@ -1,0 +1,25 @@
+import { selectIsTaskInDay } from '@/stores/selectors/scopes';
+import { buildDayMembership, buildTask } from '@/test/builders';
+import { startRankedDevice } from '@/test/rankedDevice';
+
+import { addTasksToDay, removeTasksFromDay } from './days';
+import { rescheduleTasks } from './tasks';
+
+test('keeps a task in Today when only the time of its later due date changes', async () => {
+  const { store } = await startRankedDevice([buildTask('D', { dueAt: '2027-01-20' })]);
+  addTasksToDay(store, 'today', ['D']);
+
+  rescheduleTasks(store, ['D'], { minuteOfDay: 17 * 60 });
+
+  expect(selectIsTaskInDay(store.getState(), 'today', 'D')).toBe(true);
+});
+
+test('keeps a removed task out of Today when its due date is removed', async () => {
+  const { store } = await startRankedDevice([buildTask('D', { dueAt: '2027-01-20' })]);
+  store.setState({ dayMemberships: [buildDayMembership('D', '2027-01-14')] });
+  removeTasksFromDay(store, 'today', ['D']);
+
+  rescheduleTasks(store, ['D'], { date: null });
+
+  expect(selectIsTaskInDay(store.getState(), 'today', 'D')).toBe(false);
+});
