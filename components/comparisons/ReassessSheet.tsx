@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LIST_CONTENT_STYLE } from '@/components/ui/PageBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAnimatedListRef } from '@/hooks/useAnimatedListRef';
+import { useAnimatedList } from '@/hooks/useAnimatedList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
 import { reassessTasks } from '@/stores/actions/comparisons';
@@ -32,7 +32,7 @@ interface ReassessSheetProps {
 
 export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
   const store = useAppStore();
-  const listRef = useAnimatedListRef<ReassessItem>();
+  const { listRef } = useAnimatedList<ReassessItem>();
   const tasks = useAppSelector((state) =>
     scopeId ? selectListedTasks(state, scopeId) : selectOpenTasks(state),
   );

@@ -8,7 +8,7 @@ import { LIST_CONTENT_STYLE } from '@/components/ui/PageBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useAnimatedListRef } from '@/hooks/useAnimatedListRef';
+import { useAnimatedList } from '@/hooks/useAnimatedList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
 import { explainTopTask, type ExplanationRow } from '@/lib/ranking';
@@ -28,7 +28,7 @@ const HEADER_PROPS = {
 
 export function WhyOnTopSheet({ scopeId }: { scopeId: string }) {
   const store = useAppStore();
-  const listRef = useAnimatedListRef<ExplanationRow>();
+  const { listRef } = useAnimatedList<ExplanationRow>();
   const rankingInput = useAppSelector((state) => selectRankingInput(state, scopeId));
   const ranking = useAppSelector((state) => selectRanking(state, scopeId));
   const tasksById = useAppSelector(selectTasksById);

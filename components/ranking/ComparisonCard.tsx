@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { XStack, YStack } from 'tamagui';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,21 +19,15 @@ import type { Scope } from '@/types/scope';
 import type { Task } from '@/types/task';
 
 import { Choice } from './Choice';
+import type { RecentAnswerStore } from './recentAnswerStore';
 import { useLayoutMetrics } from './useLayoutMetrics';
 
 const MIN_UNDEFEATED_COUNT_FOR_FOUR_CHOICES = 10;
 
-export interface RecentAnswer {
-  /** The index of the pressed choice, or null for a tie. */
-  choiceIndex: number | null;
-  winner: Task;
-}
-
 interface ComparisonCardProps {
   scope: Scope;
   ranking: Ranking;
-  recentAnswer: RecentAnswer | null;
-  onAnswer: (answer: RecentAnswer) => void;
+  answerStore: RecentAnswerStore;
 }
 
 function formatRemainingCount({ remainingComparisonCount, rankedTasks }: Ranking): string {
@@ -57,8 +52,9 @@ function playAnswerFeedback(previousRanking: Ranking, ranking: Ranking): void {
   }
 }
 
-export function ComparisonCard({ scope, ranking, recentAnswer, onAnswer }: ComparisonCardProps) {
+export function ComparisonCard({ scope, ranking, answerStore }: ComparisonCardProps) {
   const store = useAppStore();
+  const { recentAnswer } = useStore(answerStore);
   const { isCompact, isShort, questionHeight } = useLayoutMetrics();
   const scopeDate = useScopeDate(scope.kind);
   const choices = ranking.nextChoices;
@@ -73,7 +69,7 @@ export function ComparisonCard({ scope, ranking, recentAnswer, onAnswer }: Compa
       loserIds,
       isTie: choiceIndex === null,
     });
-    onAnswer({ choiceIndex, winner });
+    answerStore.setState({ recentAnswer: { choiceIndex, winner } });
     playAnswerFeedback(ranking, selectRanking(store.getState(), scope.id));
   }
 

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { Appear } from '@/components/ui/Appear';
 import type { Ranking } from '@/lib/ranking';
 import type { Scope } from '@/types/scope';
@@ -9,7 +7,7 @@ import { TopTaskCard } from './TopTaskCard';
 import { TopTaskPlaceholder } from './TopTaskPlaceholder';
 import { WeakTopTaskHint } from './WeakTopTaskHint';
 
-export const TopSlot = memo(function TopSlot({ scope, ranking }: { scope: Scope; ranking: Ranking }) {
+export function TopSlot({ scope, ranking }: { scope: Scope; ranking: Ranking }) {
   const candidateCount = ranking.rankedTasks.length + ranking.otherTasks.length;
   const topTask = ranking.rankedTasks.at(0);
 
@@ -29,4 +27,4 @@ export const TopSlot = memo(function TopSlot({ scope, ranking }: { scope: Scope;
       <WeakTopTaskHint scopeId={scope.id} ranking={ranking} />
     </Appear>
   );
-});
+}

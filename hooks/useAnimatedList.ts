@@ -12,23 +12,26 @@ const FADE = { type: 'easeInEaseOut', property: 'opacity' } as const;
 const FADE_ANIMATION = { duration: FADE_DURATION_MS, create: FADE, delete: FADE };
 const MOVE_ANIMATION = { ...FADE_ANIMATION, update: { type: 'easeInEaseOut' } } as const;
 
-/** Returns the ref for a list whose rows animate to their new positions after each undoable change. */
-export function useAnimatedListRef<Item>() {
+/** Animates the rows of the list with `listRef` to their new positions after each undoable change. */
+export function useAnimatedList<Item>() {
   const store = useAppStore();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Item>>(null);
+
+  const animateNextRender = useCallback(() => {
+    listRef.current?.prepareForLayoutAnimationRender();
+    LayoutAnimation.configureNext(isMotionReduced ? FADE_ANIMATION : MOVE_ANIMATION);
+  }, [isMotionReduced]);
 
   useFocusEffect(
     useCallback(
       () =>
         store.subscribe((state, previousState) => {
-          if (state.undoStack === previousState.undoStack) return;
-          listRef.current?.prepareForLayoutAnimationRender();
-          LayoutAnimation.configureNext(isMotionReduced ? FADE_ANIMATION : MOVE_ANIMATION);
+          if (state.undoStack !== previousState.undoStack) animateNextRender();
         }),
-      [store, isMotionReduced],
+      [store, animateNextRender],
     ),
   );
 
-  return listRef;
+  return { listRef, animateNextRender };
 }
