@@ -14,7 +14,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['ios', 'dist', '.build', '**/.expo', 'test-results', '**/expo-env.d.ts'] },
+  { ignores: ['ios', '**/dist', '.build', '**/.expo', 'test-results', '**/expo-env.d.ts'] },
   expoConfig,
   {
     files: ['**/*.js'],
