@@ -19,7 +19,8 @@ export function TaskMenuProvider({ scope, children }: PropsWithChildren<{ scope:
   const [taskId, setTaskId] = useState('');
   const [menuName, setMenuName] = useState<TaskMenuName | null>(null);
   const task = useAppSelector((state) => selectTask(state, taskId));
-  const openMenuName = task ? menuName : null;
+  // A menu closes with its task, and must stay closed when the task returns.
+  if (!task && menuName !== null) setMenuName(null);
 
   const openTaskMenu = useCallback<OpenTaskMenu>((nextTaskId, nextMenuName) => {
     setTaskId(nextTaskId);
@@ -34,23 +35,21 @@ export function TaskMenuProvider({ scope, children }: PropsWithChildren<{ scope:
     <TaskMenuContext value={openTaskMenu}>
       {children}
       <Menu
-        isOpen={openMenuName === 'actions'}
+        isOpen={menuName === 'actions'}
         title={task && getDisplayTitle(task)}
         sections={
-          task && openMenuName === 'actions'
-            ? buildTaskMenuSections({ store, scope, task, openTaskMenu })
-            : []
+          task && menuName === 'actions' ? buildTaskMenuSections({ store, scope, task, openTaskMenu }) : []
         }
         onClose={closeMenu}
       />
       <ListMenu
-        isOpen={openMenuName === 'lists'}
+        isOpen={menuName === 'lists'}
         selectedListId={task?.listId}
         onSelect={(listId) => moveTasks(store, [taskId], listId)}
         onClose={closeMenu}
       />
       <DeleteTasksDialog
-        isOpen={openMenuName === 'delete'}
+        isOpen={menuName === 'delete'}
         tasks={task ? [task] : []}
         onConfirm={() => deleteTasks(store, [taskId])}
         onClose={closeMenu}
