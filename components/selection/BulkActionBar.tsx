@@ -22,11 +22,11 @@ export function BulkActionBar({ scopeId, tasks, onDone }: BulkActionBarProps) {
   const taskIds = tasks.map((task) => task.id);
   const isDisabled = taskIds.length === 0;
 
-  // Reschedule commits on another route, so the new undo step is what signals that an action is done.
+  // Reschedule commits on another route, so the notice of a new undo step signals that an action is done.
   useEffect(
     () =>
       store.subscribe((state, previousState) => {
-        if (state.undoStack.at(-1)?.id !== previousState.undoStack.at(-1)?.id) onDone();
+        if (state.notice !== previousState.notice && state.notice?.undoEntryId) onDone();
       }),
     [store, onDone],
   );

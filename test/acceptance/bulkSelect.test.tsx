@@ -5,7 +5,13 @@ import { getStoredPairs } from '@/test/answerPairs';
 import { buildList } from '@/test/builders';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
 import { advanceTime, pressAlertButton, pressButton, pressElement, pressMenuItem } from '@/test/interactions';
-import { buildTodayTasks, pressOverflowItem, renderToday, SETTLE_DURATION_MS } from '@/test/rankingScreen';
+import {
+  buildTodayTasks,
+  completeTask,
+  pressOverflowItem,
+  renderToday,
+  SETTLE_DURATION_MS,
+} from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 
 async function selectTasks(titles) {
@@ -67,6 +73,16 @@ test('keeps the selection when Reschedule is cancelled', async () => {
 
   await pressButton('Reschedule');
   await pressButton('Cancel');
+
+  expect(screen.getByText('2 selected')).toBeOnTheScreen();
+});
+
+test('keeps the selection when an earlier change is undone from its toast', async () => {
+  await renderToday(['A', 'B', 'C']);
+  await completeTask('C');
+  await selectTasks(['A', 'B']);
+
+  await pressButton('Undo');
 
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
