@@ -6,7 +6,7 @@ import { openNewReminder, openScopeEditor } from '@/components/app/openSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectListedTasks } from '@/stores/selectors/ranking';
+import { selectScopeTasks } from '@/stores/selectors/scopes';
 import type { Scope } from '@/types/scope';
 
 import { selectEmptyStateContent } from './emptyStateContent';
@@ -20,11 +20,13 @@ export function ScopeEmptyState({ scope }: { scope: Scope }) {
   const windowHeight = useWindowDimensions().height;
   const hasFetchedTasks = useAppSelector((state) => state.hasFetchedTasks);
   const hasRefreshFailed = useAppSelector((state) => state.hasRefreshFailed);
-  const hasRows = useFocusedSelector((state) => selectListedTasks(state, scope.id).length > 0);
+  const hasDeferredTasks = useFocusedSelector(
+    (state) => selectScopeTasks(state, scope.id).deferralEnds.length > 0,
+  );
   const content = useFocusedSelector(useShallow((state) => selectEmptyStateContent(state, scope)));
 
   if (!hasFetchedTasks && !hasRefreshFailed) return <RankingSkeleton />;
-  if (!hasFetchedTasks || hasRows) return <EmptyState {...content} />;
+  if (!hasFetchedTasks || hasDeferredTasks) return <EmptyState {...content} />;
 
   const isTodayFinished = scope.kind === 'today' && content.tone === 'success';
   const scopeToPlan = isTodayFinished ? ({ id: 'tomorrow', kind: 'tomorrow' } as const) : scope;

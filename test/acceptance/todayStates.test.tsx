@@ -103,6 +103,14 @@ test('collapses eleven overdue tasks when the offer is accepted', async () => {
   expect(screen.getByRole('button', { name: 'Overdue' })).toBeCollapsed();
 });
 
+test('offers New Reminder on a day that has only collapsed overdue tasks', async () => {
+  await renderWithTasks(buildOverdueTasks(11));
+
+  await pressButton('Leave them out');
+
+  expect(screen.getByRole('button', { name: 'New Reminder' })).toBeOnTheScreen();
+});
+
 test('does not repeat a declined offer after a relaunch', async () => {
   const { gateways, unmount } = await renderWithTasks(buildOverdueTasks(11));
   await pressButton('Keep them');
