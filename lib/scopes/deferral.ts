@@ -19,19 +19,23 @@ interface DeferralContext {
   finishedTask?: FinishedTask;
 }
 
+export function isDeferredByUser(task: Task, membership: DayMembership | undefined): boolean {
+  return membership?.isDeferred === true && isMember(task, membership);
+}
+
 /** Returns the instant from which `task` is a candidate, or 0 when it is never deferred. */
 export function getDeferralEnd(
   task: Task,
   { scopeKind, date, membership, finishedTask }: DeferralContext,
 ): number {
-  const isDeferredByUser = membership?.isDeferred === true && isMember(task, membership);
-  if (scopeKind === 'tomorrow' || (task.recurrence === null && !isDeferredByUser)) return 0;
+  const isDeferred = isDeferredByUser(task, membership);
+  if (scopeKind === 'tomorrow' || (task.recurrence === null && !isDeferred)) return 0;
 
   const deadline = getDeadline(task);
   const dueDate = getDueCalendarDate(task);
   if (deadline === null || dueDate === null) return 0;
-  if (isDeferredByUser) return deadline;
-  const isAddedAheadOfDueDate = isMember(task, membership) && dueDate > date;
+  if (isDeferred) return deadline;
+  const isAddedAheadOfDueDate = scopeKind === 'today' && isMember(task, membership) && dueDate > date;
   if (isAddedAheadOfDueDate) return 0;
 
   const occurrenceStart =

@@ -112,6 +112,13 @@ describe('a membership', () => {
   });
 });
 
+test('a workspace sets a task aside that was deferred to later today', () => {
+  const task = buildDueTask('2027-01-08T13:00');
+  const dayMemberships = [buildDayMembership('A', '2027-01-08', { dueAt: task.dueAt, isDeferred: true })];
+
+  expect(getGroupNames(task, { dayMemberships, scope: buildWorkspace() })).toEqual(['laterTasks']);
+});
+
 describe('a repeating task', () => {
   test.each([
     ['2027-01-08T16:59', ['laterTasks']],
