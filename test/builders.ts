@@ -77,7 +77,6 @@ export function buildWorkspace(overrides: Partial<Scope> = {}): Scope {
     listLabels: {},
     includesAllLists: false,
     includesOverdue: true,
-    lastAddListId: null,
     createdAt: 1,
     deleted: false,
     updatedAt: 1,

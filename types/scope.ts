@@ -17,7 +17,6 @@ export const scopeSchema = versionedRecordSchema.extend({
   listLabels: z.record(z.string(), reminderListSchema.pick({ name: true, accountName: true })),
   includesAllLists: z.boolean(),
   includesOverdue: z.boolean(),
-  lastAddListId: z.string().nullable(),
   createdAt: timestampSchema,
 });
 

@@ -15,7 +15,11 @@ const TITLE = 'New Reminder';
 export function NewReminderSheet({ scopeId }: { scopeId: string }) {
   const store = useAppStore();
   const scope = useAppSelector((state) => selectScope(state, scopeId) ?? selectScope(state, 'today'));
-  const defaultList = useLastDefined(useAppSelector((state) => scope && getDefaultList(scope, state.lists)));
+  const defaultList = useLastDefined(
+    useAppSelector(
+      (state) => scope && getDefaultList(scope, state.lists, state.preferences.lastAddListIds[scope.id]),
+    ),
+  );
 
   if (!scope || !defaultList) {
     return (

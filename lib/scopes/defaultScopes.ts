@@ -13,7 +13,6 @@ export function createScope(fields: Pick<Scope, 'id' | 'kind' | 'name' | 'create
     listLabels: {},
     includesAllLists: fields.kind !== 'workspace',
     includesOverdue: true,
-    lastAddListId: null,
     deleted: false,
     updatedAt: 0,
     updatedBy: '',

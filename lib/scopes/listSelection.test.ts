@@ -27,9 +27,7 @@ test('includes a later list in a day that had every list selected', () => {
 });
 
 test('defaults to the list used last', () => {
-  expect(
-    getDefaultList(buildWorkspace({ listIds: ['home', 'work'], lastAddListId: 'work' }), [HOME, WORK]),
-  ).toBe(WORK);
+  expect(getDefaultList(buildWorkspace({ listIds: ['home', 'work'] }), [HOME, WORK], 'work')).toBe(WORK);
 });
 
 test('never defaults to a read-only list', () => {

@@ -43,10 +43,14 @@ export function buildListSelection(
 }
 
 /** Returns the list for a new reminder: the last one used if still selected, a selected one, or any writable one. */
-export function getDefaultList(scope: Scope, lists: ReminderList[]): ReminderList | undefined {
+export function getDefaultList(
+  scope: Scope,
+  lists: ReminderList[],
+  lastAddListId?: string,
+): ReminderList | undefined {
   const writableLists = getSelectedLists(scope, lists).filter((list) => list.isWritable);
   return (
-    writableLists.find((list) => list.id === scope.lastAddListId) ??
+    writableLists.find((list) => list.id === lastAddListId) ??
     writableLists[0] ??
     lists.find((list) => list.isWritable)
   );

@@ -3,7 +3,7 @@ import { buildDayMembership, buildTask } from '@/test/builders';
 import { startRankedDevice } from '@/test/rankedDevice';
 
 import { addTasksToDay, removeTasksFromDay } from './days';
-import { rescheduleTasks } from './tasks';
+import { createTask, rescheduleTasks } from './tasks';
 
 test('keeps a task in Today when only the time of its later due date changes', async () => {
   const { store } = await startRankedDevice([buildTask('D', { dueAt: '2027-01-20' })]);
@@ -22,4 +22,13 @@ test('keeps a removed task out of Today when its due date is removed', async () 
   rescheduleTasks(store, ['D'], { date: null });
 
   expect(selectIsTaskInDay(store.getState(), 'today', 'D')).toBe(false);
+});
+
+test('adding a reminder does not create a new version of its scope', async () => {
+  const { store } = await startTestDevice();
+  const { scopes } = store.getState();
+
+  createTask(store, 'today', buildTask('A'));
+
+  expect(store.getState().scopes).toBe(scopes);
 });

@@ -6,7 +6,6 @@ import { selectListsById, selectTasks } from '@/stores/selectors/tasks';
 import type { Task, TaskFields } from '@/types/task';
 
 import { commitTaskAction } from './commitTaskAction';
-import { updateScope } from './scopes';
 import { addNewTaskMembership, rescheduleMemberships, type ScheduleOptions } from './taskMemberships';
 
 /** The task has a provisional id until the reminders store assigns one. */
@@ -28,12 +27,17 @@ export function createTask(
     message: `Added ${quoteTitle(task)}`,
     operations: [{ kind: 'create', task }],
     tables: {
-      scopes: updateScope(store.getState().scopes, scopeId, () => ({ lastAddListId: task.listId })),
       dayMemberships: options.isDeferred
         ? rescheduleMemberships(store, [task], options)
         : addNewTaskMembership(store, task, scopeId),
     },
   });
+  store.setState(({ preferences }) => ({
+    preferences: {
+      ...preferences,
+      lastAddListIds: { ...preferences.lastAddListIds, [scopeId]: task.listId },
+    },
+  }));
 }
 
 /** `task` holds the values from before the edit, against which a conflicting change is detected. */

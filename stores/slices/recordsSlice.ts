@@ -12,5 +12,5 @@ export const initialRecordsSlice: RecordsSlice = {
   scopes: DAY_KINDS.map((day) => createScope({ id: day, kind: day, name: DAY_NAMES[day], createdAt: 0 })),
   dayMemberships: [],
   reviews: [],
-  preferences: { hasAnsweredOverdueOffer: false },
+  preferences: { hasAnsweredOverdueOffer: false, lastAddListIds: {} },
 };
