@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import type { Comparison } from '@/types/comparison';
 import type { DayMembership } from '@/types/dayMembership';
 import type { Review } from '@/types/review';
@@ -38,5 +39,5 @@ export function buildTables(
 /** Replaces the records that have the same id, at their index, and appends the others. */
 export function upsertRecords<Item extends VersionedRecord>(table: Item[], records: Item[]): Item[] {
   if (records.length === 0) return table;
-  return [...new Map([...table, ...records].map((record) => [record.id, record])).values()];
+  return [...indexById([...table, ...records]).values()];
 }

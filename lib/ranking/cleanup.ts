@@ -1,4 +1,5 @@
 // Every function keeps the array order and the identity of unchanged records.
+import { indexById } from '@/lib/collections';
 import type { Comparison } from '@/types/comparison';
 import type { OpenReview } from '@/types/review';
 import type { FinishedTask } from '@/types/task';
@@ -33,7 +34,7 @@ export function recordComparisons(
   newComparisons: Comparison[],
   openReviews: readonly OpenReview[] = [],
 ): Comparison[] {
-  const additionsById = new Map(newComparisons.map((comparison) => [comparison.id, comparison]));
+  const additionsById = indexById(newComparisons);
   for (const { id } of comparisons) additionsById.delete(id);
   if (additionsById.size === 0) return comparisons;
   const additions = [...additionsById.values()];

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import type { Comparison } from '@/types/comparison';
 import type { Task } from '@/types/task';
 
@@ -26,7 +27,7 @@ export interface ExplanationRow {
 export function explainTopTask(input: CandidateInput<Task, Comparison>, topTaskId: string): ExplanationRow[] {
   const comparisons = getEffectiveComparisons(input).sort(compareNewestFirst);
   const graph = buildGraph(comparisons);
-  const candidatesById = new Map(input.candidates.map((task) => [task.id, task]));
+  const candidatesById = indexById(input.candidates);
   const wins = comparisons.filter(({ winnerId }) => winnerId === topTaskId);
   const visitedNodes = new Set(wins.map(({ loserId }) => getOrAddNode(graph, loserId)));
 

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import { getCalendarDate } from '@/lib/dates/calendarDate';
 import { getDueCalendarDate, isOverdue } from '@/lib/dates/dueDate';
 import type { DayMembership } from '@/types/dayMembership';
@@ -54,7 +55,7 @@ export function getScopeTasks({
   const date = getDayDate(day ?? 'today', now);
   const selectedListIds = new Set(getSelectedLists(scope, lists).map((list) => list.id));
   const membershipsByTaskId = getDecidingMemberships(dayMemberships, day ?? 'today', date);
-  const finishedTasksById = new Map(finishedTasks.map((finishedTask) => [finishedTask.id, finishedTask]));
+  const finishedTasksById = indexById(finishedTasks);
 
   const result = createEmptyScopeTasks();
   for (const task of tasks) {

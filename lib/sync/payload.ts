@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import type { Version, VersionedRecord } from '@/types/versionedRecord';
 
 import { listRecords, type SyncedTables } from './syncedTables';
@@ -17,7 +18,7 @@ export interface Payload {
 }
 
 export function createPayload(fields: Omit<Payload, 'versionsById'>): Payload {
-  const versionsById = new Map(listRecords(fields.tables).map((record) => [record.id, record]));
+  const versionsById = indexById(listRecords(fields.tables));
   return { ...fields, versionsById };
 }
 

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import type { CompleteAction, PendingWidgetAction } from '@/types/widgetAction';
 import type { SnapshotTask } from '@/types/widgetSnapshot';
 
@@ -44,7 +45,7 @@ export function matchCompletions(
   actions: PendingWidgetAction[],
   tasks: SnapshotTask[],
 ): Map<string, CompleteAction> {
-  const tasksById = new Map(tasks.map((task) => [task.id, task]));
+  const tasksById = indexById(tasks);
   const completionsByTaskId = new Map<string, CompleteAction>();
   for (const action of actions) {
     if (action.kind !== 'complete') continue;

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { indexById } from '@/lib/collections';
 import type { FinishedTask, Task } from '@/types/task';
 
 export interface CachedTasks {
@@ -35,8 +36,8 @@ export class TaskCache {
     private readonly previous: CachedTasks,
     private readonly now: number,
   ) {
-    this.openTasksById = new Map(previous.fetchedTasks.map((task) => [task.id, task]));
-    this.finishedTasksById = new Map(previous.finishedTasks.map((task) => [task.id, task]));
+    this.openTasksById = indexById(previous.fetchedTasks);
+    this.finishedTasksById = indexById(previous.finishedTasks);
   }
 
   findOpenTask(taskId: string): Task | undefined {

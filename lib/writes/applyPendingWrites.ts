@@ -1,5 +1,6 @@
 import isMatch from 'lodash/isMatch';
 
+import { indexById } from '@/lib/collections';
 import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 import type { Task, TaskFields } from '@/types/task';
 
@@ -32,7 +33,7 @@ function applyOperation(openTask: Task | undefined, operation: TaskOperation): T
 /** Returns the open tasks as they will be once `writes` succeed. Unchanged tasks and arrays keep their identity. */
 export function applyPendingWrites(tasks: Task[], writes: PendingWrite[]): Task[] {
   if (writes.length === 0) return tasks;
-  const tasksById = new Map(tasks.map((task) => [task.id, task]));
+  const tasksById = indexById(tasks);
 
   // A refresh can deliver a task under its new id before the write's response does. It must not appear twice.
   const awaitingWrites = writes.filter(isAwaitingTaskId);

@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
+import { indexById } from '@/lib/collections';
 import type { PendingWrite } from '@/types/pendingWrite';
 import type { Task } from '@/types/task';
 
@@ -53,7 +54,7 @@ export function revertAttempt(write: PendingWrite): PendingWrite {
 
 /** Returns `writes` with each of `replacements` in place of the write that has its id. */
 export function replaceWrites(writes: PendingWrite[], replacements: PendingWrite[]): PendingWrite[] {
-  const replacementsById = new Map(replacements.map((write) => [write.id, write]));
+  const replacementsById = indexById(replacements);
   return writes.map((write) => replacementsById.get(write.id) ?? write);
 }
 

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { indexById } from '@/lib/collections';
 import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 
 import { invertOperation } from './operations';
@@ -17,7 +18,7 @@ function isInverseOperation(earlier: TaskOperation, later: TaskOperation): boole
  * last queued write removes that write instead, unless that write may have taken effect.
  */
 export function enqueueWrites(writes: PendingWrite[], newWrites: NewWrite[]): PendingWrite[] {
-  const writesById = new Map(writes.map((write) => [write.id, write]));
+  const writesById = indexById(writes);
   if (newWrites.every(({ id }) => writesById.has(id))) return writes;
 
   const lastWritesByTaskId = new Map(writes.map((write) => [write.operation.task.id, write]));

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { indexById } from '@/lib/collections';
 import { getCalendarDate } from '@/lib/dates/calendarDate';
 import { getDueCalendarDate } from '@/lib/dates/dueDate';
 import type { Comparison } from '@/types/comparison';
@@ -59,7 +60,7 @@ export function applyFetchResult(
 ): CachedReminders {
   const cache = new TaskCache(state, now);
   const listIds = new Set(result.lists.map((list) => list.id));
-  const tasksById = new Map(result.tasks.map((task) => [task.id, task]));
+  const tasksById = indexById(result.tasks);
   const getTaskIds = (writes: PendingWrite[]) => new Set(writes.map((write) => write.operation.task.id));
   const editedTaskIds = getTaskIds(state.pendingWrites);
   const movingTaskIds = getTaskIds(state.pendingWrites.filter(isAwaitingTaskId));

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import { buildList, buildTask } from '@/test/builders';
 import type { FinishedTask, Task } from '@/types/task';
 
@@ -9,8 +10,8 @@ const LISTS = [buildList(), buildList({ id: 'read-only', isWritable: false })];
 
 function buildContext(openTasks: Task[], finishedTasks: FinishedTask[] = []) {
   return {
-    tasksById: new Map(openTasks.map((openTask) => [openTask.id, openTask])),
-    listsById: new Map(LISTS.map((list) => [list.id, list])),
+    tasksById: indexById(openTasks),
+    listsById: indexById(LISTS),
     finishedTasks,
   };
 }

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 
+import { indexById } from '@/lib/collections';
 import { listTitles } from '@/lib/tasks/title';
 import { canApplyOperation } from '@/lib/writes';
 import { applyChange } from '@/stores/applyChange';
@@ -23,7 +24,7 @@ function hasExpectedContent(actual: VersionedRecord | undefined, expected: Versi
 function hasRecordConflict(tables: RecordTables, expectedRecords: RecordTables): boolean {
   const conflicts = buildTables((name) => {
     if (expectedRecords[name].length === 0) return [];
-    const recordsById = new Map(tables[name].map((record) => [record.id, record]));
+    const recordsById = indexById(tables[name]);
     return expectedRecords[name].filter(
       (expected) => !hasExpectedContent(recordsById.get(expected.id), expected),
     );

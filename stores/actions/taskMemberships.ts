@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import { getCalendarDate } from '@/lib/dates/calendarDate';
 import { getDueCalendarDate } from '@/lib/dates/dueDate';
 import { getDayDate } from '@/lib/scopes/days';
@@ -5,7 +6,7 @@ import { getSelectedLists } from '@/lib/scopes/listSelection';
 import { rescheduleMembership, setMemberships } from '@/lib/scopes/memberships';
 import type { AppStore } from '@/stores/appStore';
 import { selectScope } from '@/stores/selectors/scopes';
-import { indexById, selectTasksById } from '@/stores/selectors/tasks';
+import { selectTasksById } from '@/stores/selectors/tasks';
 import type { DayMembership } from '@/types/dayMembership';
 import type { Task } from '@/types/task';
 

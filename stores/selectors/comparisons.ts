@@ -1,8 +1,9 @@
+import { indexById } from '@/lib/collections';
 import { compareNewestFirst, getVisibleComparisons, markFinishedComparisons } from '@/lib/ranking';
 
 import { createSelector } from './createSelector';
 import { selectOpenReviews } from './scopes';
-import { indexById, selectFinishedTasks, selectTasksById } from './tasks';
+import { selectFinishedTasks, selectTasksById } from './tasks';
 
 /** Returns the comparisons with those of completed and deleted tasks soft-deleted. A repeating task stays open. */
 export const selectMarkedComparisons = createSelector(

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { indexById } from '@/lib/collections';
 import { applyPendingWrites } from '@/lib/writes';
 import type { AppState } from '@/stores/appStore';
 import type { FinishedTask, Task } from '@/types/task';
@@ -8,10 +9,6 @@ import { createSelector } from './createSelector';
 
 /** A write changes `pendingWrites` at each attempt. Keeping an equal result avoids ranking again each time. */
 const KEEP_EQUAL_RESULT = { memoizeOptions: { resultEqualityCheck: isEqual } };
-
-export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
 
 export const selectOpenTasks = createSelector(
   [(state) => state.fetchedTasks, (state) => state.pendingWrites, (state) => state.widgetCompletedTaskIds],

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import { RemindersError, type RemindersGateway } from '@/services/gateways/remindersGateway';
 import { buildList } from '@/test/builders';
 import type { PermissionStatus } from '@/types/permissionStatus';
@@ -45,7 +46,7 @@ export class FakeRemindersGateway implements RemindersGateway {
     database.lists = state.lists ?? database.lists;
     database.sharedListIds = state.sharedListIds ?? database.sharedListIds;
     database.createdIdCount = state.createdIdCount ?? database.createdIdCount;
-    if (state.tasks) database.tasksById = new Map(state.tasks.map((task) => [task.id, task]));
+    if (state.tasks) database.tasksById = indexById(state.tasks);
     this.permissionStatus = state.permissionStatus ?? this.permissionStatus;
     this.permissionResponse = state.permissionResponse ?? this.permissionResponse;
     this.emitChange();

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/collections';
 import { listRecords } from '@/lib/sync/syncedTables';
 import type { AppState, AppStore } from '@/stores/appStore';
 import type { Comparison } from '@/types/comparison';
@@ -42,7 +43,7 @@ export class EditLog {
 
   /** Returns the last edits that `state` should show and does not. */
   findLostRecords(state: AppState): VersionedRecord[] {
-    const recordsById = new Map(listRecords(state).map((record) => [record.id, record]));
+    const recordsById = indexById(listRecords(state));
     return this.lastEdits.filter((edit) => {
       const record = recordsById.get(edit.id);
       const isPresent = record !== undefined && !record.deleted && record.updatedAt >= edit.updatedAt;
