@@ -1,10 +1,11 @@
+import { reuseArray } from '@/lib/collections';
 import type { Review } from '@/types/review';
 import type { FinishedTask } from '@/types/task';
 import type { VersionedRecord } from '@/types/versionedRecord';
 
 import { type ExpiryInput, findExpiredRecords, RETENTION_MS } from './expiry';
 import { isNewerVersion, type Payload } from './payload';
-import { filterTables, listRecords, reuseArray, type SyncedTables } from './syncedTables';
+import { filterTables, listRecords, type SyncedTables } from './syncedTables';
 
 export interface PurgeInput extends Omit<ExpiryInput, 'expiredTaskIds'> {
   /** The part of `tables` that belongs in this device's key. The other records are purged by their devices. */

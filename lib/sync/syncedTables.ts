@@ -1,3 +1,4 @@
+import { reuseArray } from '@/lib/collections';
 import type { Comparison } from '@/types/comparison';
 import type { DayMembership } from '@/types/dayMembership';
 import type { Scope } from '@/types/scope';
@@ -12,12 +13,6 @@ interface SyncedRecordTypes {
 type SyncedTableName = keyof SyncedRecordTypes;
 
 export type SyncedTables = { [Name in SyncedTableName]: SyncedRecordTypes[Name][] };
-
-/** Returns `previous` when it has the same items as `next`, because subscribers compare arrays by identity. */
-export function reuseArray<Item>(previous: Item[], next: Item[]): Item[] {
-  const isEqual = previous.length === next.length && previous.every((item, index) => item === next[index]);
-  return isEqual ? previous : next;
-}
 
 export function mapTables(
   tables: SyncedTables,

@@ -1,21 +1,11 @@
 import isEqual from 'lodash/isEqual';
 
-import { indexById } from '@/lib/collections';
+import { indexById, reuseArray } from '@/lib/collections';
 import type { FinishedTask, Task } from '@/types/task';
 
 export interface CachedTasks {
   fetchedTasks: Task[];
   finishedTasks: FinishedTask[];
-}
-
-/** Returns `previousItems` when `itemsById` holds exactly the same objects. */
-export function toStableArray<Item extends { id: string }>(
-  itemsById: ReadonlyMap<string, Item>,
-  previousItems: Item[],
-): Item[] {
-  const isUnchanged =
-    itemsById.size === previousItems.length && previousItems.every((item) => itemsById.get(item.id) === item);
-  return isUnchanged ? previousItems : [...itemsById.values()];
 }
 
 function setIfChanged<Item extends { id: string }>(itemsById: Map<string, Item>, item: Item): void {
@@ -74,8 +64,8 @@ export class TaskCache {
 
   toState(): CachedTasks {
     return {
-      fetchedTasks: toStableArray(this.openTasksById, this.previous.fetchedTasks),
-      finishedTasks: toStableArray(this.finishedTasksById, this.previous.finishedTasks),
+      fetchedTasks: reuseArray(this.previous.fetchedTasks, [...this.openTasksById.values()]),
+      finishedTasks: reuseArray(this.previous.finishedTasks, [...this.finishedTasksById.values()]),
     };
   }
 }

@@ -1,11 +1,10 @@
 import isMatch from 'lodash/isMatch';
 
-import { indexById } from '@/lib/collections';
+import { indexById, reuseArray } from '@/lib/collections';
 import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 import type { Task, TaskFields } from '@/types/task';
 
 import { findWrittenTask, indexByDestination, isAwaitingTaskId } from './destinations';
-import { toStableArray } from './TaskCache';
 
 function applyChanges(task: Task, changes: Partial<TaskFields>): Task {
   return isMatch(task, changes) ? task : { ...task, ...changes };
@@ -48,5 +47,5 @@ export function applyPendingWrites(tasks: Task[], writes: PendingWrite[]): Task[
     if (task) tasksById.set(task.id, task);
     else tasksById.delete(operation.task.id);
   }
-  return toStableArray(tasksById, tasks);
+  return reuseArray(tasks, [...tasksById.values()]);
 }
