@@ -1,3 +1,4 @@
+import { groupByKey } from '@/lib/collections';
 import { carriesPath, compareNewestFirst } from '@/lib/ranking';
 import type { Comparison } from '@/types/comparison';
 
@@ -10,12 +11,8 @@ export function findPathComparisons(
   comparisons: Comparison[],
   expiredTaskIds: ReadonlySet<string>,
 ): Set<Comparison> {
-  const winsByTaskId = new Map<string, Comparison[]>();
-  for (const comparison of comparisons.filter(carriesPath).sort(compareNewestFirst)) {
-    const wins = winsByTaskId.get(comparison.winnerId);
-    if (wins) wins.push(comparison);
-    else winsByTaskId.set(comparison.winnerId, [comparison]);
-  }
+  const edges = comparisons.filter(carriesPath).sort(compareNewestFirst);
+  const winsByTaskId = groupByKey(edges, ({ winnerId }) => winnerId);
 
   const pathComparisons = new Set<Comparison>();
   for (const sourceId of winsByTaskId.keys()) {

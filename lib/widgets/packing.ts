@@ -1,3 +1,4 @@
+import { getOrAddIndex } from '@/lib/collections';
 import { compareNewestFirst, isInOpenReview } from '@/lib/ranking';
 import type { Comparison } from '@/types/comparison';
 import type { OpenReview } from '@/types/review';
@@ -19,16 +20,12 @@ export function unpackTask(task: SnapshotTask): Task {
 
 export function packComparisons(comparisons: Comparison[], openReviews: OpenReview[]): PackedComparisons {
   const indexesByTaskId = new Map<string, number>();
-  function getOrAddIndex(taskId: string): number {
-    const index = indexesByTaskId.get(taskId) ?? indexesByTaskId.size;
-    indexesByTaskId.set(taskId, index);
-    return index;
-  }
+  const getIndex = (taskId: string) => getOrAddIndex(indexesByTaskId, taskId);
 
   const rows: PackedComparisons['rows'] = [];
   for (const comparison of [...comparisons].sort(compareNewestFirst).reverse()) {
     const { winnerId, loserId, createdAt, scopeId } = comparison;
-    const row: [number, number, number] = [getOrAddIndex(winnerId), getOrAddIndex(loserId), createdAt];
+    const row: [number, number, number] = [getIndex(winnerId), getIndex(loserId), createdAt];
     rows.push(isInOpenReview(comparison, openReviews) ? [...row, scopeId] : row);
   }
   return { taskIds: [...indexesByTaskId.keys()], rows };

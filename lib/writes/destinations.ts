@@ -1,3 +1,4 @@
+import { groupByKey } from '@/lib/collections';
 import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 import type { Task } from '@/types/task';
 
@@ -21,14 +22,7 @@ export function getDestinationKey({ listId, title }: Destination): string {
 }
 
 export function indexByDestination(tasks: Task[]): DestinationIndex {
-  const index = new Map<string, Task[]>();
-  for (const task of tasks) {
-    const key = getDestinationKey(task);
-    const group = index.get(key);
-    if (group) group.push(task);
-    else index.set(key, [task]);
-  }
-  return index;
+  return groupByKey(tasks, getDestinationKey);
 }
 
 export function getDestinationTasks(operation: TaskOperation, index: DestinationIndex): Task[] {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getOrAddIndex } from '@/lib/collections';
 import { type Comparison, comparisonSchema } from '@/types/comparison';
 
 const { shape } = comparisonSchema;
@@ -33,11 +34,7 @@ type ComparisonRows = z.infer<typeof comparisonRowsSchema>;
 
 export function packComparisons(comparisons: Comparison[]): ComparisonRows {
   const indexesByString = new Map<string, number>();
-  function getIndex(value: string): number {
-    const index = indexesByString.get(value) ?? indexesByString.size;
-    indexesByString.set(value, index);
-    return index;
-  }
+  const getIndex = (value: string) => getOrAddIndex(indexesByString, value);
 
   const rows: ComparisonRows['rows'] = comparisons.map((comparison) => [
     comparison.id,
