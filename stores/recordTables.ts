@@ -1,14 +1,9 @@
 import { indexById } from '@/lib/collections';
-import type { Comparison } from '@/types/comparison';
-import type { DayMembership } from '@/types/dayMembership';
+import type { SyncedRecordTypes } from '@/lib/sync/syncedTables';
 import type { Review } from '@/types/review';
-import type { Scope } from '@/types/scope';
 import type { VersionedRecord } from '@/types/versionedRecord';
 
-interface RecordTypes {
-  comparisons: Comparison;
-  scopes: Scope;
-  dayMemberships: DayMembership;
+interface RecordTypes extends SyncedRecordTypes {
   reviews: Review;
 }
 

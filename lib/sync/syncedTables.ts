@@ -4,7 +4,7 @@ import type { DayMembership } from '@/types/dayMembership';
 import type { Scope } from '@/types/scope';
 import type { VersionedRecord } from '@/types/versionedRecord';
 
-interface SyncedRecordTypes {
+export interface SyncedRecordTypes {
   comparisons: Comparison;
   scopes: Scope;
   dayMemberships: DayMembership;
