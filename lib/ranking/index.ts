@@ -8,6 +8,7 @@ export {
 } from './cleanup';
 export { computeRanking, findUndefeatedTasks, MAX_PRIORITY_COUNT } from './computeRanking';
 export { getEffectiveComparisons } from './conflicts';
+export { createComparison } from './createComparison';
 export { createComparisonEstimator } from './estimate';
 export { explainTopTask, findIntermediateTaskIds } from './explanation';
 export type { ExplanationRow } from './explanation';

@@ -1,4 +1,4 @@
-import { finishReview, recordComparison } from '@/lib/ranking';
+import { createComparison, finishReview, recordComparison } from '@/lib/ranking';
 import type { Comparison } from '@/types/comparison';
 import type { OpenReview } from '@/types/review';
 import type { CompareAction } from '@/types/widgetAction';
@@ -14,21 +14,16 @@ export function getAnswerTimestamp({ createdAt, payload }: CompareAction): numbe
 
 function toComparison(answer: CompareAction, deviceId = ''): Comparison {
   const { scopeId, winnerId, loserId } = answer.payload;
-  const createdAt = getAnswerTimestamp(answer);
-  return {
+  return createComparison({
     id: answer.id,
     scopeId,
     winnerId,
     loserId,
-    createdAt,
+    createdAt: getAnswerTimestamp(answer),
     deviceId,
     source: answer.source,
     isTie: false,
-    deleted: false,
-    deletedReason: null,
-    updatedAt: createdAt,
-    updatedBy: deviceId,
-  };
+  });
 }
 
 /** Records `answer` as a comparison with the same id. Returns `state` itself when that id exists. */

@@ -1,5 +1,6 @@
 import {
   cleanUpComparisons,
+  createComparison,
   deleteComparisons,
   type ExplanationRow,
   findIntermediateTaskIds,
@@ -29,20 +30,19 @@ function recordAnswer(
   comparisons: Comparison[],
   { scopeId, winnerId, loserIds, isTie = false }: Answer,
 ): Comparison[] {
-  const version = getNextVersion(store);
-  const newComparisons = loserIds.map((loserId): Comparison => ({
-    id: store.createId(),
-    scopeId,
-    winnerId,
-    loserId,
-    createdAt: version.updatedAt,
-    deviceId: version.updatedBy,
-    source: 'app',
-    isTie,
-    deleted: false,
-    deletedReason: null,
-    ...version,
-  }));
+  const { updatedAt: createdAt, updatedBy: deviceId } = getNextVersion(store);
+  const newComparisons = loserIds.map((loserId) =>
+    createComparison({
+      id: store.createId(),
+      scopeId,
+      winnerId,
+      loserId,
+      createdAt,
+      deviceId,
+      source: 'app',
+      isTie,
+    }),
+  );
   return recordComparisons(comparisons, newComparisons, selectOpenReviews(store.getState()));
 }
 
