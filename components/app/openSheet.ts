@@ -24,6 +24,10 @@ export function openWhyOnTop(scopeId: string): void {
   router.navigate({ pathname: '/why-on-top', params: { scopeId } });
 }
 
+export function openNewWorkspace(): void {
+  router.navigate('/workspace-form');
+}
+
 /** Opens the sheet that selects the scope's lists: Plan for a day, the form for a workspace. */
 export function openScopeEditor({ id, kind }: Pick<Scope, 'id' | 'kind'>): void {
   router.navigate(

@@ -1,7 +1,6 @@
+import { returnToWorkspaces } from '@/components/app/openScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-
-import { BACK_TO_WORKSPACES } from './backToWorkspaces';
 
 export function MissingWorkspaceScreen() {
   return (
@@ -11,7 +10,7 @@ export function MissingWorkspaceScreen() {
         tone="neutral"
         title="Workspace not found"
         text="It was deleted, or hasn’t reached this device yet. Your reminders are untouched."
-        action={{ ...BACK_TO_WORKSPACES, label: 'Show workspaces' }}
+        action={{ label: 'Show workspaces', onPress: returnToWorkspaces }}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { returnToWorkspaces } from '@/components/app/openScreen';
 import { openNewReminder } from '@/components/app/openSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -6,7 +7,6 @@ import { useScopeDate } from '@/hooks/useScopeDate';
 import { formatDayHeading } from '@/lib/dates/labels';
 import type { Scope } from '@/types/scope';
 
-import { BACK_TO_WORKSPACES } from './backToWorkspaces';
 import { OverflowMenu } from './OverflowMenu';
 import { Toolbar } from './Toolbar';
 
@@ -24,7 +24,7 @@ export function ScopeHeader({ scope, onSelect }: ScopeHeaderProps) {
       <ScreenHeader
         title={scope.name}
         eyebrow={date ? formatDayHeading(date, dateFormat) : undefined}
-        back={scope.kind === 'workspace' ? BACK_TO_WORKSPACES : undefined}
+        back={scope.kind === 'workspace' ? { label: 'Workspaces', onPress: returnToWorkspaces } : undefined}
         actions={
           <>
             <OverflowMenu scope={scope} onSelect={onSelect} />

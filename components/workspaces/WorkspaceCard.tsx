@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openScope } from '@/components/app/openScreen';
 import { openScopeEditor } from '@/components/app/openSheet';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -13,7 +13,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { getScopePath } from '@/lib/scopes/scopePath';
 import { getInitial } from '@/lib/text/characters';
 import { formatCount } from '@/lib/text/plural';
 import { selectScopeTasks } from '@/stores/selectors/scopes';
@@ -46,7 +45,7 @@ export function WorkspaceCard({ workspace }: { workspace: Scope }) {
         padding={14}
         gap="$md"
         accessibilityActions={menuItems}
-        onPress={() => router.navigate(getScopePath(workspace))}
+        onPress={() => openScope(workspace)}
         onLongPress={() => setIsMenuOpen(true)}
       >
         <XStack alignItems="center" gap={10}>

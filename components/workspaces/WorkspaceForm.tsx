@@ -6,7 +6,7 @@ import { Keyboard, type ScrollView, View } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { DiscardGuard } from '@/components/app/DiscardGuard';
-import { BACK_TO_WORKSPACES } from '@/components/ranking/backToWorkspaces';
+import { returnToWorkspaces } from '@/components/app/openScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -122,7 +122,7 @@ export function WorkspaceForm({ title, workspace, isMissing }: WorkspaceFormProp
         hasChanges={isDirty}
         isFinished={isSubmitSuccessful || isDeletedHere}
         // The deleted workspace's own screen can be below the sheet.
-        onFinished={isDeletedHere ? BACK_TO_WORKSPACES.onPress : undefined}
+        onFinished={isDeletedHere ? returnToWorkspaces : undefined}
         title="Discard your changes?"
         message="What you entered won’t be saved."
       />

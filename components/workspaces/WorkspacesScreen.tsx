@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { YStack } from 'tamagui';
 
+import { openNewWorkspace } from '@/components/app/openSheet';
 import { RemindersBanners } from '@/components/reminders/RemindersBanners';
 import { StorageBanners } from '@/components/sync/StorageBanners';
 import { Button } from '@/components/ui/Button';
@@ -14,10 +14,6 @@ import { selectWorkspaces } from '@/stores/selectors/scopes';
 
 import { WorkspaceCard } from './WorkspaceCard';
 
-function openNewWorkspaceForm() {
-  router.navigate('/workspace-form');
-}
-
 export function WorkspacesScreen() {
   const workspaces = useFocusedSelector(selectWorkspaces);
   const hasWorkspaces = workspaces.length > 0;
@@ -29,7 +25,7 @@ export function WorkspacesScreen() {
           eyebrow={hasWorkspaces ? formatCount(workspaces.length, 'workspace') : 'Projects and areas'}
           title="Workspaces"
           actions={
-            <IconButton variant="primary" icon="plus" label="Add workspace" onPress={openNewWorkspaceForm} />
+            <IconButton variant="primary" icon="plus" label="Add workspace" onPress={openNewWorkspace} />
           }
         />
       }
@@ -41,13 +37,13 @@ export function WorkspacesScreen() {
           <WorkspaceCard key={workspace.id} workspace={workspace} />
         ))}
         {hasWorkspaces ? (
-          <Button variant="dashed" icon="plus" label="New workspace" onPress={openNewWorkspaceForm} />
+          <Button variant="dashed" icon="plus" label="New workspace" onPress={openNewWorkspace} />
         ) : (
           <EmptyState
             icon="layers"
             title="No workspaces yet"
             text="A workspace ranks everything in the lists you choose, with or without a due date."
-            action={{ label: 'New workspace', icon: 'plus', onPress: openNewWorkspaceForm }}
+            action={{ label: 'New workspace', icon: 'plus', onPress: openNewWorkspace }}
           />
         )}
       </YStack>

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
-
+import { openScope } from '@/components/app/openScreen';
 import type { IconName } from '@/components/ui/Icon';
 import type { StatusCardProps } from '@/components/ui/StatusCard';
-import { getScopePath } from '@/lib/scopes/scopePath';
 import { getDisplayTitle } from '@/lib/tasks/title';
 import { deleteTaskLosses, removeCycles } from '@/stores/actions/comparisons';
 import { startReview } from '@/stores/actions/reviews';
@@ -56,7 +54,7 @@ export function buildHealthSections(store: AppStore, report: HealthReport, now: 
           describeWeakTopTask(finding, scope.name, now),
           () => {
             startReview(store, scope.id);
-            router.navigate(getScopePath(scope));
+            openScope(scope);
           },
         ),
       ),

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { YStack } from 'tamagui';
 
+import { openScope } from '@/components/app/openScreen';
 import { openReassess, openReschedule } from '@/components/app/openSheet';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { RankBadge } from '@/components/ui/RankBadge';
@@ -10,7 +10,6 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
-import { getScopePath } from '@/lib/scopes/scopePath';
 import { getDisplayTitle } from '@/lib/tasks/title';
 import { startFocusSession } from '@/stores/actions/focusSession';
 import { selectIsTaskWritable } from '@/stores/selectors/tasks';
@@ -23,7 +22,7 @@ export function TaskHelp({ scope, task }: { scope: Scope; task: Task }) {
 
   function startFocus() {
     startFocusSession(store, scope.id);
-    router.navigate(getScopePath(scope));
+    openScope(scope);
   }
 
   return (

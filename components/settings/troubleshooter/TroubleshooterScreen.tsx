@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View, YStack } from 'tamagui';
 
+import { openScope } from '@/components/app/openScreen';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { SettingsPageHeader } from '@/components/settings/SettingsPageHeader';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
@@ -10,7 +10,6 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { getScopePath } from '@/lib/scopes/scopePath';
 import { formatCount } from '@/lib/text/plural';
 import { selectRanking } from '@/stores/selectors/ranking';
 import { selectScopes } from '@/stores/selectors/scopes';
@@ -47,7 +46,7 @@ export function TroubleshooterScreen() {
             tone="warning"
             title="No #1 yet"
             text={`${formatCount(ranking.remainingComparisonCount, 'comparison')} will find it.`}
-            action={{ label: 'Compare', onPress: () => router.navigate(getScopePath(scope)) }}
+            action={{ label: 'Compare', onPress: () => openScope(scope) }}
           />
         )}
       </YStack>
