@@ -28,6 +28,15 @@ export function addCalendarDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().split('T')[0];
 }
 
+/** Returns the first instant of the local day that contains `instant`. */
+export function getStartOfDay(instant: number): number {
+  return getStartOfDate(getCalendarDate(instant));
+}
+
+export function getStartOfNextDay(instant: number): number {
+  return getStartOfDate(addCalendarDays(getCalendarDate(instant), 1));
+}
+
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countCalendarDays(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;

@@ -1,4 +1,4 @@
-import { getCalendarDate, getStartOfDate } from '@/lib/dates/calendarDate';
+import { getStartOfDay } from '@/lib/dates/calendarDate';
 import type { DayMembership } from '@/types/dayMembership';
 import type { ReminderList } from '@/types/reminderList';
 import type { Scope } from '@/types/scope';
@@ -25,7 +25,7 @@ export function countCompletedTasks({
   dayMemberships,
   now,
 }: CompletedCountInput): number {
-  const midnight = getStartOfDate(getCalendarDate(now));
+  const midnight = getStartOfDay(now);
   const completedTasks = finishedTasks.filter(
     (task) => task.reason === 'taskCompleted' && task.finishedAt >= midnight,
   );

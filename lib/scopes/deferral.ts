@@ -1,11 +1,10 @@
-import { getStartOfDate } from '@/lib/dates/calendarDate';
+import { getStartOfDate, getStartOfNextDay } from '@/lib/dates/calendarDate';
 import { getDeadline, getDueCalendarDate } from '@/lib/dates/dueDate';
 import { HOUR_MS } from '@/lib/dates/duration';
 import type { DayMembership } from '@/types/dayMembership';
 import type { Scope } from '@/types/scope';
 import type { FinishedTask, Task } from '@/types/task';
 
-import { getDayDate } from './days';
 import { isMember } from './memberships';
 
 const REPEATING_TASK_LEAD_TIME_MS = HOUR_MS;
@@ -46,5 +45,5 @@ export function getDeferralEnd(
 
   // An overdue or hourly task advanced to an occurrence that had already started. It must not return as #1 at once.
   const isDueTimeAhead = task.hasTime && deadline > finishedTask.finishedAt;
-  return isDueTimeAhead ? deadline : getStartOfDate(getDayDate('tomorrow', finishedTask.finishedAt));
+  return isDueTimeAhead ? deadline : getStartOfNextDay(finishedTask.finishedAt);
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, getCalendarDate, getStartOfDate } from '@/lib/dates/calendarDate';
+import { addCalendarDays, getCalendarDate, getStartOfDate, getStartOfDay } from '@/lib/dates/calendarDate';
 import type { Task } from '@/types/task';
 import type { ScopeRecords, ScopeSnapshot } from '@/types/widgetSnapshot';
 
@@ -25,7 +25,7 @@ interface ScopeSnapshotInput {
 /** Returns the part of `source` that concerns `tasks`. */
 function narrowSource(source: ScopeSource, tasks: Task[], now: number): ScopeSource {
   const taskIds = new Set(tasks.map((task) => task.id));
-  const midnight = getStartOfDate(getCalendarDate(now));
+  const midnight = getStartOfDay(now);
   // An answer in another scope's widget can link that scope's comparisons into a path between two of `tasks`,
   // so those comparisons are kept as long as they fit.
   const canShareComparisons = source.comparisons.length <= MAX_SHARED_COMPARISON_COUNT;

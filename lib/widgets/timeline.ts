@@ -1,8 +1,7 @@
-import { getStartOfDate } from '@/lib/dates/calendarDate';
+import { getStartOfNextDay } from '@/lib/dates/calendarDate';
 import { formatCompactDueLabel } from '@/lib/dates/compactLabel';
 import { getDeadline } from '@/lib/dates/dueDate';
 import { HOUR_MS, MINUTE_MS } from '@/lib/dates/duration';
-import { getDayDate } from '@/lib/scopes/days';
 import type { DueDate } from '@/types/task';
 import type { PendingWidgetAction } from '@/types/widgetAction';
 import type { WidgetEntry, WidgetTimeline } from '@/types/widgetContent';
@@ -25,10 +24,6 @@ export interface Period<Content> {
   endDate: number;
   visibleTasks: DueDate[];
   buildContent(date: number): Content;
-}
-
-function getNextMidnight(date: number): number {
-  return getStartOfDate(getDayDate('tomorrow', date));
 }
 
 /** Returns `startDate` and the later dates before `endDate` at which a due label has changed. */
@@ -63,14 +58,14 @@ export function buildTimeline<Content>(
   getPeriod: (startDate: number) => Period<Content>,
   maxPeriodCount = MAX_ENTRY_COUNT,
 ): WidgetTimeline<Content> {
-  const horizon = now + TIMELINE_DURATION_MS;
+  const timelineEndDate = now + TIMELINE_DURATION_MS;
   const entries: WidgetEntry<Content>[] = [];
   let nextDate = now;
   for (let periodCount = 0; periodCount < maxPeriodCount; periodCount += 1) {
     const freeEntryCount = MAX_ENTRY_COUNT - 1 - entries.length;
-    if (nextDate >= horizon || freeEntryCount === 0) break;
+    if (nextDate >= timelineEndDate || freeEntryCount === 0) break;
     const period = getPeriod(nextDate);
-    const endDate = Math.min(period.endDate, getNextMidnight(nextDate), horizon);
+    const endDate = Math.min(period.endDate, getStartOfNextDay(nextDate), timelineEndDate);
     const dates = findLabelChangeDates(period.visibleTasks, nextDate, endDate);
     entries.push(
       ...dates.slice(0, freeEntryCount).map((date) => ({ date, content: period.buildContent(date) })),
@@ -79,7 +74,7 @@ export function buildTimeline<Content>(
   }
 
   // WidgetKit can postpone a reload, and the day must roll over regardless.
-  const midnight = getNextMidnight(now);
+  const midnight = getStartOfNextDay(now);
   if (midnight >= nextDate)
     entries.push({ date: midnight, content: getPeriod(midnight).buildContent(midnight) });
   return { entries, reloadAt: nextDate };
