@@ -20,10 +20,9 @@ export interface RowProps {
   value?: ReactNode;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
-  isDisabled?: boolean;
 }
 
-export function Row({ label, detail, icon, leading, value, onPress, isDisabled }: RowProps) {
+export function Row({ label, detail, icon, leading, value, onPress }: RowProps) {
   const { fontScale } = useWindowDimensions();
   const content = (
     <>
@@ -55,7 +54,7 @@ export function Row({ label, detail, icon, leading, value, onPress, isDisabled }
   if (!onPress) return <XStack {...FRAME}>{content}</XStack>;
 
   return (
-    <Touchable flexDirection="row" {...FRAME} onPress={onPress} isDisabled={isDisabled}>
+    <Touchable flexDirection="row" {...FRAME} onPress={onPress}>
       {content}
       <Icon name="chevronRight" size={18} color="$captionColor" />
     </Touchable>

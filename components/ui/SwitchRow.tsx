@@ -3,12 +3,12 @@ import { Switch } from 'react-native';
 import { Row, type RowProps } from './Row';
 import { usePalette } from './usePalette';
 
-interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'icon' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const palette = usePalette();
 
   return (
@@ -19,7 +19,6 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
           accessibilityLabel={rowProps.label}
           value={isOn}
           onValueChange={onChange}
-          disabled={isDisabled}
           trackColor={{ true: palette.buttonBackground, false: palette.grabberColor }}
           thumbColor={palette.onAccentColor}
         />

@@ -15,12 +15,12 @@ const FRAME_STYLE = {
   borderRadius: RADIUS.input,
 };
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   error?: string;
 }
 
 /** A framed input with its label above and its error below. */
-export function TextField({ error, style, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({ error, ...inputProps }: TextFieldProps) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.accentColor : palette.grabberColor;
@@ -39,16 +39,9 @@ export function TextField({ error, style, onFocus, onBlur, ...inputProps }: Text
             borderColor: error === undefined ? validBorderColor : palette.errorColor,
             backgroundColor: palette.cardBackground,
           },
-          style,
         ]}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       <FieldError message={error} />
     </YStack>
