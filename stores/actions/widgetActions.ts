@@ -8,7 +8,7 @@ import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import { closeReview } from '@/stores/finishResolvedReviews';
 import { selectOpenReviews } from '@/stores/selectors/scopes';
-import { selectFinishedTasks } from '@/stores/selectors/tasks';
+import { selectCurrentTaskId, selectFinishedTasks } from '@/stores/selectors/tasks';
 import { selectWidgetTasks } from '@/stores/selectors/widgets';
 import type { Task } from '@/types/task';
 import type { CompareAction, CompleteAction, PendingWidgetAction } from '@/types/widgetAction';
@@ -17,19 +17,14 @@ import type { CompareAction, CompleteAction, PendingWidgetAction } from '@/types
 export const COMPLETION_DELAY_MS = UNDO_INTERVAL_MS + 1_000;
 const ABSENT_TASK_TIMEOUT_MS = 30 * DAY_MS;
 
-/** A stale widget can still show a task under its former id. */
-function resolveTaskId(state: AppState, taskId: string): string {
-  return state.taskIdAliases.get(taskId) ?? taskId;
-}
-
 function findOpenTask(state: AppState, { payload }: CompleteAction): Task | undefined {
-  const taskId = resolveTaskId(state, payload.taskId);
+  const taskId = selectCurrentTaskId(state, payload.taskId);
   return selectWidgetTasks(state).find((task) => task.id === taskId);
 }
 
 /** A task that is neither open nor known to be finished can return with a later fetch. */
 function isTaskAbsent(state: AppState, completion: CompleteAction): boolean {
-  const taskId = resolveTaskId(state, completion.payload.taskId);
+  const taskId = selectCurrentTaskId(state, completion.payload.taskId);
   return !findOpenTask(state, completion) && !selectFinishedTasks(state).some(({ id }) => id === taskId);
 }
 
@@ -41,8 +36,8 @@ function findTaskToComplete(state: AppState, completion: CompleteAction): Task |
 function applyAnswer(store: AppStore, answer: CompareAction): void {
   const state = store.getState();
   const openReviews = selectOpenReviews(state);
-  const winnerId = resolveTaskId(state, answer.payload.winnerId);
-  const loserId = resolveTaskId(state, answer.payload.loserId);
+  const winnerId = selectCurrentTaskId(state, answer.payload.winnerId);
+  const loserId = selectCurrentTaskId(state, answer.payload.loserId);
   const payload = { ...answer.payload, winnerId, loserId };
 
   const result = replayAnswer(

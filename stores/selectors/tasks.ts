@@ -23,9 +23,14 @@ export const selectTasksById = createSelector([selectOpenTasks], (tasks) => inde
 
 export const selectListsById = createSelector([(state) => state.lists], (lists) => indexById(lists));
 
+/** A screen or a stale widget can still refer to a task by its former id. */
+export function selectCurrentTaskId(state: AppState, taskId: string): string {
+  return state.taskIdAliases.get(taskId) ?? taskId;
+}
+
 /** Returns the open task with `taskId`, which may be a former id. */
 export function selectTask(state: AppState, taskId: string): Task | undefined {
-  return selectTasksById(state).get(state.taskIdAliases.get(taskId) ?? taskId);
+  return selectTasksById(state).get(selectCurrentTaskId(state, taskId));
 }
 
 /** Returns the tasks of `taskIds` that are still open. */
