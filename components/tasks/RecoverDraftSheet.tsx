@@ -9,9 +9,9 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { createTask } from '@/stores/actions/tasks';
 import type { Task, TaskFields } from '@/types/task';
 
-import { useMissingTaskState } from './MissingTaskSheet';
 import { createTaskFormSchema, getTitleError } from './taskFormSchema';
 import { TaskTextCard } from './TaskTextCard';
+import { useMissingTaskMessage } from './useMissingTaskMessage';
 
 interface RecoverDraftSheetProps {
   /** The task as it was last seen, with the unsaved edits. */
@@ -24,7 +24,7 @@ interface RecoverDraftSheetProps {
 export function RecoverDraftSheet({ task, onEdit, onFinish }: RecoverDraftSheetProps) {
   const store = useAppStore();
   const writableLists = useAppSelector((state) => state.lists).filter((list) => list.isWritable);
-  const { title } = useMissingTaskState(task.id);
+  const { title } = useMissingTaskMessage(task.id);
   const list = writableLists.find(({ id }) => id === task.listId) ?? writableLists.at(0);
   const { data: fields } = createTaskFormSchema(writableLists).safeParse({ ...task, listId: list?.id });
 
