@@ -21,10 +21,9 @@ export function finishResolvedReviews(state: AppState, version: Version): AppSta
   let result = state;
   for (const review of selectOpenReviews(state)) {
     if (!isReviewResolved(result, review.scopeId)) continue;
-    const otherReviews = selectOpenReviews(result).filter(({ scopeId }) => scopeId !== review.scopeId);
     result = {
       ...result,
-      comparisons: finishReview(result.comparisons, review, version, otherReviews),
+      comparisons: finishReview(result.comparisons, review, version, selectOpenReviews(result)),
       reviews: closeReview(result.reviews, review.scopeId),
     };
   }

@@ -3,7 +3,7 @@ import { DEFAULT_PRIORITY_COUNT } from '@/lib/scopes/defaultScopes';
 import { buildSections } from '@/lib/scopes/sections';
 
 import { createScopeSelector, createSelector } from './createSelector';
-import { selectOpenReview, selectOpenReviews, selectScope, selectScopeTasks } from './scopes';
+import { selectOpenReviews, selectScope, selectScopeTasks } from './scopes';
 
 export const selectRankingInput = createScopeSelector((scopeId) =>
   createSelector(
@@ -11,16 +11,14 @@ export const selectRankingInput = createScopeSelector((scopeId) =>
       (state) => selectScope(state, scopeId),
       (state) => selectScopeTasks(state, scopeId).candidates,
       (state) => state.comparisons,
-      (state) => selectOpenReview(state, scopeId),
       selectOpenReviews,
     ],
-    (scope, candidates, comparisons, review, openReviews) => ({
+    (scope, candidates, comparisons, openReviews) => ({
       scopeId,
       candidates,
       comparisons,
       k: scope?.k ?? DEFAULT_PRIORITY_COUNT,
       choiceCount: scope?.choiceCount,
-      reviewStartedAt: review?.reviewStartedAt ?? null,
       openReviews,
     }),
   ),
