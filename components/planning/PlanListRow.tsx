@@ -3,7 +3,7 @@ import { View, XStack, YStack } from 'tamagui';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chip } from '@/components/ui/Chip';
 import { ColorDot } from '@/components/ui/ColorDot';
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
@@ -73,7 +73,7 @@ export function PlanListRow({
             </XStack>
           )}
         </View>
-        {hasTasks && <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="$captionColor" />}
+        {hasTasks && <DisclosureIcon isExpanded={isExpanded} />}
       </Touchable>
     </XStack>
   );

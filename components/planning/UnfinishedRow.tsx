@@ -1,5 +1,6 @@
 import { YStack } from 'tamagui';
 
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -38,7 +39,7 @@ export function UnfinishedRow({
         <Text variant="row">{label}</Text>
         <Text variant="caption">{formatPlannedCount(planTasks.length, plannedCount, dayPhrase)}</Text>
       </YStack>
-      <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="$captionColor" />
+      <DisclosureIcon isExpanded={isExpanded} />
     </Touchable>
   );
 }

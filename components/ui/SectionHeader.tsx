@@ -1,7 +1,7 @@
 import { View, XStack } from 'tamagui';
 
+import { DisclosureIcon } from './DisclosureIcon';
 import { Heading } from './Heading';
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,7 +48,7 @@ export function SectionHeader({ title, count, isExpanded = false, onToggle }: Se
     <Touchable flexDirection="row" {...FRAME} aria-expanded={isExpanded} onPress={onToggle}>
       {content}
       <View marginLeft="auto">
-        <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="$captionColor" />
+        <DisclosureIcon isExpanded={isExpanded} />
       </View>
     </Touchable>
   );
