@@ -10,7 +10,7 @@ export const SAVE_DELAY_MS = 250;
 export const STORAGE_RETRY_DELAY_MS = 5_000;
 
 export interface PersistenceService {
-  /** Resolves once the stored state is in the store. A failed read sets `hasLoadFailed` and is retried. */
+  /** Copies the stored state into the store, unless stopped. A failed read sets `hasLoadFailed` and is retried. */
   loadState(): Promise<void>;
   /** Retries a failed load without waiting for the retry delay. */
   retryLoad(): void;
@@ -38,8 +38,7 @@ export function createPersistenceService(
       openStateStorage(storage, store.getState()),
       gateways.device.getDeviceId(),
     ]).catch(() => null);
-    // The caller starts the other services when this resolves, which must not happen after `stop`.
-    if (isStopped) return new Promise(() => {});
+    if (isStopped) return;
 
     if (!result) {
       store.setState({ hasLoadFailed: true });
