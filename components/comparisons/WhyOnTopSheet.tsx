@@ -56,21 +56,21 @@ export function WhyOnTopSheet({ scopeId }: { scopeId: string }) {
     startReview(store, scopeId);
   }
 
-  const footer = topTask ? (
-    rows.length > 0 && (
+  function renderFooter() {
+    if (!topTask) return <Button label="Compare now" onPress={router.back} />;
+    if (rows.length === 0) return null;
+    return (
       <Button
         variant="tinted"
         icon="refresh"
         label="Review with fresh comparisons"
         onPress={closeAndReview}
       />
-    )
-  ) : (
-    <Button label="Compare now" onPress={() => router.back()} />
-  );
+    );
+  }
 
   return (
-    <Sheet {...HEADER_PROPS} isScrollable={false} footer={footer}>
+    <Sheet {...HEADER_PROPS} isScrollable={false} footer={renderFooter()}>
       <FlashList
         ref={listRef}
         data={rows}

@@ -58,6 +58,7 @@ export function ComparisonCard({ scope, ranking, answerStore }: ComparisonCardPr
   const { isCompact, isShort, questionHeight } = useLayoutMetrics();
   const scopeDate = useScopeDate(scope.kind);
   const choices = ranking.nextChoices;
+  const isFourChoiceMode = scope.choiceCount === 4;
 
   function submitAnswer(choiceIndex: number | null) {
     // The choices are in tie order, so the first wins a tie.
@@ -75,7 +76,7 @@ export function ComparisonCard({ scope, ranking, answerStore }: ComparisonCardPr
 
   const tieButton = <Button variant="plain" label="Can’t decide" onPress={() => submitAnswer(null)} />;
   const canChangeChoiceCount =
-    scope.choiceCount === 4 || ranking.undefeatedCount >= MIN_UNDEFEATED_COUNT_FOR_FOUR_CHOICES;
+    isFourChoiceMode || ranking.undefeatedCount >= MIN_UNDEFEATED_COUNT_FOR_FOUR_CHOICES;
 
   return (
     <Card
@@ -102,7 +103,7 @@ export function ComparisonCard({ scope, ranking, answerStore }: ComparisonCardPr
             task={task}
             badge={getChoiceBadge(ranking, task)}
             impliedDate={scopeDate}
-            isDense={isShort || scope.choiceCount === 4}
+            isDense={isShort || isFourChoiceMode}
             previousWinner={recentAnswer?.choiceIndex === index ? recentAnswer.winner : undefined}
             onPress={() => submitAnswer(index)}
           />
@@ -112,8 +113,8 @@ export function ComparisonCard({ scope, ranking, answerStore }: ComparisonCardPr
       {canChangeChoiceCount && (
         <Button
           variant="plain"
-          label={scope.choiceCount === 4 ? 'Compare two at a time' : 'Faster: compare four at a time'}
-          onPress={() => setChoiceCount(store, scope.id, scope.choiceCount === 4 ? 2 : 4)}
+          label={isFourChoiceMode ? 'Compare two at a time' : 'Faster: compare four at a time'}
+          onPress={() => setChoiceCount(store, scope.id, isFourChoiceMode ? 2 : 4)}
         />
       )}
     </Card>

@@ -31,7 +31,10 @@ interface TopTaskCardProps {
 }
 
 function formatBeatenCount(beatenCount: number): string {
-  return ['Only task', 'Beat 1', 'Beat both'][beatenCount] ?? `Beat all ${beatenCount}`;
+  if (beatenCount === 0) return 'Only task';
+  if (beatenCount === 1) return 'Beat 1';
+  if (beatenCount === 2) return 'Beat both';
+  return `Beat all ${beatenCount}`;
 }
 
 export function TopTaskCard({ scope, task, beatenCount }: TopTaskCardProps) {
