@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 
 import type { PlanTask } from './planTasks';
@@ -39,8 +40,6 @@ export function toggleTasks(draft: PlanDraft, planTasks: PlanTask[]): PlanDraft 
 
 export function getMembershipChanges({ inclusionByTaskId }: PlanDraft) {
   const taskIds = [...inclusionByTaskId.keys()];
-  return {
-    addedTaskIds: taskIds.filter((taskId) => inclusionByTaskId.get(taskId)),
-    removedTaskIds: taskIds.filter((taskId) => !inclusionByTaskId.get(taskId)),
-  };
+  const [addedTaskIds, removedTaskIds] = partition(taskIds, (taskId) => inclusionByTaskId.get(taskId));
+  return { addedTaskIds, removedTaskIds };
 }

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { countCompletedTasks } from '@/lib/scopes/completedCount';
 import { createEmptyScopeTasks, getScopeTasks } from '@/lib/scopes/scopeTasks';
 import type { AppState } from '@/stores/appStore';
@@ -13,9 +15,7 @@ export function selectScope(state: AppState, scopeId: string): Scope | undefined
 
 /** Returns Today, Tomorrow and then the workspaces in creation order. */
 export const selectScopes = createSelector([(state) => state.scopes], (scopes) =>
-  scopes
-    .filter((scope) => !scope.deleted)
-    .sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1)),
+  sortBy(scopes, 'createdAt', 'id').filter((scope) => !scope.deleted),
 );
 
 export const selectWorkspaces = createSelector([selectScopes], (scopes) =>
