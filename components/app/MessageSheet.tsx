@@ -8,7 +8,7 @@ type MessageSheetProps = Pick<ComponentProps<typeof EmptyState>, 'icon' | 'tone'
   sheetTitle: string;
 };
 
-/** Takes the place of a sheet whose subject is missing or cannot be edited. */
+/** Replaces a sheet whose task, list or workspace is missing or cannot be edited. */
 export function MessageSheet({ sheetTitle, ...message }: MessageSheetProps) {
   return (
     <Sheet title={sheetTitle}>

@@ -15,14 +15,14 @@ import type { Scope } from '@/types/scope';
 
 interface OverflowMenuProps {
   scope: Scope;
-  onSelect: () => void;
+  onStartSelection: () => void;
 }
 
 function formatPriorityCount(k: number): string {
   return k === 1 ? 'Only #1' : `Top ${k}`;
 }
 
-export function OverflowMenu({ scope, onSelect }: OverflowMenuProps) {
+export function OverflowMenu({ scope, onStartSelection }: OverflowMenuProps) {
   const store = useAppStore();
   const [openMenuName, setOpenMenuName] = useState<'overflow' | 'priorityCount' | null>(null);
   const hasTasks = useFocusedSelector((state) => selectListedTasks(state, scope.id).length > 0);
@@ -49,7 +49,7 @@ export function OverflowMenu({ scope, onSelect }: OverflowMenuProps) {
       detail: 'Change several tasks at once',
       icon: 'select',
       isDisabled: !hasTasks,
-      onPress: onSelect,
+      onPress: onStartSelection,
     },
   ];
   const scopeItems: MenuItem[] = [

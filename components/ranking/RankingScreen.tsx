@@ -18,7 +18,10 @@ export function RankingScreen({ scopeId }: { scopeId: string }) {
   if (!scope) return <MissingWorkspaceScreen />;
   if (isSelecting) return <BulkSelectScreen scope={scope} onClose={() => setIsSelecting(false)} />;
   return (
-    <Screen isScrollable={false} header={<ScopeHeader scope={scope} onSelect={() => setIsSelecting(true)} />}>
+    <Screen
+      isScrollable={false}
+      header={<ScopeHeader scope={scope} onStartSelection={() => setIsSelecting(true)} />}
+    >
       <TaskMenuProvider scope={scope}>
         <RankingList scope={scope} />
       </TaskMenuProvider>

@@ -12,10 +12,10 @@ import { Toolbar } from './Toolbar';
 
 interface ScopeHeaderProps {
   scope: Scope;
-  onSelect: () => void;
+  onStartSelection: () => void;
 }
 
-export function ScopeHeader({ scope, onSelect }: ScopeHeaderProps) {
+export function ScopeHeader({ scope, onStartSelection }: ScopeHeaderProps) {
   const dateFormat = useDateFormat();
   const date = useScopeDate(scope.kind);
 
@@ -27,7 +27,7 @@ export function ScopeHeader({ scope, onSelect }: ScopeHeaderProps) {
         back={scope.kind === 'workspace' ? { label: 'Workspaces', onPress: returnToWorkspaces } : undefined}
         actions={
           <>
-            <OverflowMenu scope={scope} onSelect={onSelect} />
+            <OverflowMenu scope={scope} onStartSelection={onStartSelection} />
             <IconButton
               icon="plus"
               label="Add reminder"

@@ -13,20 +13,20 @@ import { TasksGate } from './TasksGate';
 import { useTaskDraft } from './useTaskDraft';
 
 export function TaskDetailSheet({ taskId }: { taskId: string }) {
-  const openTask = useAppSelector((state) => selectTask(state, taskId));
-  const lastOpenTask = useLastDefined(openTask);
+  const storedTask = useAppSelector((state) => selectTask(state, taskId));
+  const lastStoredTask = useLastDefined(storedTask);
   const { draft, editDraft, saveDraft } = useTaskDraft(taskId);
   const [isFinished, setIsFinished] = useState(false);
 
-  const changes = lastOpenTask ? getChangedFields(lastOpenTask, draft) : {};
-  const needsRecovery = !openTask && ('title' in changes || 'notes' in changes);
+  const changes = lastStoredTask ? getChangedFields(lastStoredTask, draft) : {};
+  const needsRecovery = !storedTask && ('title' in changes || 'notes' in changes);
 
   function renderContent() {
-    const task = lastOpenTask && { ...lastOpenTask, ...draft };
+    const task = lastStoredTask && { ...lastStoredTask, ...draft };
     const formProps = { onEdit: editDraft, onFinish: () => setIsFinished(true) };
     if (task && needsRecovery) return <RecoverDraftSheet task={task} {...formProps} />;
     // A task that was completed or deleted here stays on screen while the sheet closes.
-    if (task && (openTask || isFinished))
+    if (task && (storedTask || isFinished))
       return <TaskDetailForm task={task} onSave={saveDraft} {...formProps} />;
     return <MissingTaskSheet title="Task" taskId={taskId} />;
   }

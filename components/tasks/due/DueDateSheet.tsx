@@ -14,9 +14,9 @@ import { getDefaultTimeChange } from '@/lib/dates/presets';
 import type { ScheduleOptions } from '@/stores/actions/taskMemberships';
 import type { TaskFields } from '@/types/task';
 
+import { CommonValue } from './CommonValue';
 import { DueCalendar } from './DueCalendar';
 import { DuePresets } from './DuePresets';
-import { SharedValue } from './SharedValue';
 import { TimePicker } from './TimePicker';
 
 interface DueDateSheetProps {
@@ -77,7 +77,7 @@ export function DueDateSheet({ title, caption, tasks, onSave, onCancel }: DueDat
               icon="calendar"
               label="Date"
               value={
-                <SharedValue value={date} formatValue={(value) => formatDate(value, 'short', dateFormat)} />
+                <CommonValue value={date} formatValue={(value) => formatDate(value, 'short', dateFormat)} />
               }
               onPress={toggleTimePicker}
             />
@@ -85,7 +85,7 @@ export function DueDateSheet({ title, caption, tasks, onSave, onCancel }: DueDat
           <Row
             icon="clock"
             label="Time"
-            value={<SharedValue value={minuteOfDay} formatValue={(value) => formatTime(value, dateFormat)} />}
+            value={<CommonValue value={minuteOfDay} formatValue={(value) => formatTime(value, dateFormat)} />}
             onPress={toggleTimePicker}
           />
           {showsTimePicker && (

@@ -2,14 +2,14 @@ import { View } from 'tamagui';
 
 import { Text } from '@/components/ui/Text';
 
-interface SharedValueProps<Value> {
+interface CommonValueProps<Value> {
   /** Undefined when the tasks differ in it. */
   value: Value | null | undefined;
   formatValue: (value: Value) => string;
 }
 
 /** Shows the date or the time that the edited tasks have in common. */
-export function SharedValue<Value>({ value, formatValue }: SharedValueProps<Value>) {
+export function CommonValue<Value>({ value, formatValue }: CommonValueProps<Value>) {
   if (value === undefined) return <Text color="$captionColor">Varies</Text>;
   if (value === null) return <Text color="$captionColor">None</Text>;
 
