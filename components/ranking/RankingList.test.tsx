@@ -24,7 +24,7 @@ test('renders no row again after an answer that keeps the order', async () => {
   expect(rowHook).not.toHaveBeenCalled();
 });
 
-test('makes room for two lines and the chips in a choice at 200% text size', async () => {
+test('fits two lines and the chips in a choice at 200% text size', async () => {
   jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 393, height: 852, scale: 3, fontScale: 2 });
 
   await renderToday(['A', 'B']);

@@ -30,7 +30,7 @@ async function performEdit(edit: () => void): Promise<void> {
   await advanceTime();
 }
 
-test('shows nothing while all is well', async () => {
+test('renders no banner while reads and writes succeed', async () => {
   await renderBanners();
 
   expect(screen.queryByRole('button')).toBeNull();

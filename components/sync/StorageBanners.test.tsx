@@ -37,7 +37,7 @@ test('a failed save is shown until Retry succeeds', async () => {
 test.each([
   ['Add and sync', 1],
   ['Not now', 0],
-])('after an account change, "%s" closes the question and uploads %i keys', async (label, keyCount) => {
+])('after an account change, "%s" closes the banner and uploads %i keys', async (label, keyCount) => {
   const { store, gateways, services } = await renderApp();
   act(() => setPriorityCount(store, 'today', 5));
   act(() => gateways.cloudSync.changeAccount());

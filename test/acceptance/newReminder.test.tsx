@@ -39,7 +39,7 @@ describe.each([
   ['Cancel', () => pressButton('Cancel')],
   ['a swipe down', swipeSheetDown],
 ])('closing by %s', (_name, closeForm) => {
-  test('check 11: an untouched form asks nothing', async () => {
+  test('check 11: an unchanged form closes without confirmation', async () => {
     const { getPathname } = await renderWithReminders(FORM_URL);
 
     await closeForm();
@@ -80,7 +80,7 @@ test('a form whose change was reverted closes without asking', async () => {
   expect(getLastAlert()).toBeUndefined();
 });
 
-test.each(['', '  \n '])('refuses the blank title %j', async (title) => {
+test.each(['', '  \n '])('rejects the blank title %j', async (title) => {
   const { reminders } = await renderWithReminders(FORM_URL);
   await enterText('Title', title);
 
@@ -117,7 +117,7 @@ test.each([
   expect(reminders.getOpenTasks()).toMatchObject([{ notes }]);
 });
 
-test('an equal title makes a second task', async () => {
+test('a duplicate title creates a second task', async () => {
   await renderWithReminders(FORM_URL, { tasks: [buildTask('Call Sam', { dueAt: TODAY })] });
   await enterText('Title', 'Call Sam');
 

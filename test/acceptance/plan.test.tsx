@@ -26,7 +26,7 @@ test('a row counts the open tasks and those of the day', async () => {
   expect(screen.getByRole('button', { name: /^Work/ })).toHaveTextContent(/1 open, 1 today/);
 });
 
-test('an unchecked list leaves the day', async () => {
+test('unchecking a list removes its tasks from the day', async () => {
   await renderPlan();
 
   await pressCheckbox('Work');
@@ -46,7 +46,7 @@ test("Today's selection does not change Tomorrow's", async () => {
   expect(screen.getByRole('checkbox', { name: 'Work' })).toBeChecked();
 });
 
-test('adding one task leaves its due date untouched', async () => {
+test('adding one task leaves its due date unchanged', async () => {
   const { reminders } = await renderPlan();
 
   await pressButton(/^Home/);

@@ -87,7 +87,7 @@ test('Remove due date unschedules the task', async () => {
   expect(reminders.findTask('A')?.dueAt).toBeNull();
 });
 
-test('a repeating task cannot lose its due date', async () => {
+test('the due date of a repeating task cannot be removed', async () => {
   await renderReschedule([buildTask('A', { dueAt: TODAY, recurrence: 'FREQ=DAILY' })]);
 
   expect(screen.queryByText('Remove due date')).toBeNull();

@@ -34,7 +34,7 @@ test('Done saves the title and the notes', async () => {
   expect(reminders.findTask('A')).toMatchObject({ title: 'Pay rent', notes: 'By transfer' });
 });
 
-test('closing an untouched task writes nothing', async () => {
+test('closing an unchanged task writes nothing', async () => {
   const { reminders } = await renderDetail({ title: ' Padded ', notes: 'First\r\nSecond' });
 
   await submitWithButton('Done');
@@ -42,7 +42,7 @@ test('closing an untouched task writes nothing', async () => {
   expect(reminders.faults.getCallCount('update')).toBe(0);
 });
 
-test('a cleared title is refused', async () => {
+test('a cleared title is rejected', async () => {
   await renderDetail();
 
   await enterText('Title', '');

@@ -67,7 +67,7 @@ describe('typed text', () => {
     expect(reminders.getOpenTasks()).toMatchObject([{ listId: 'home', notes: 'Local notes' }]);
   });
 
-  test('of a task deleted elsewhere is discarded only after a question', async () => {
+  test('of a task deleted elsewhere is discarded only after confirmation', async () => {
     const { reminders } = await renderDetail();
     await enterText('Notes', 'Local notes');
     await applyExternalChange(() => reminders.database.deleteTask('A'));

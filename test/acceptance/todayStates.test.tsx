@@ -30,7 +30,7 @@ function buildOverdueTasks(count) {
   );
 }
 
-test('shows a skeleton until the first fetch answers', async () => {
+test('shows a skeleton until the first fetch resolves', async () => {
   await renderWithTasks([], { kind: 'hang' });
 
   expect(screen.getByLabelText('Loading reminders')).toBeOnTheScreen();
