@@ -17,3 +17,18 @@ export function getActivePairs(comparisons: Comparison[]): string[] {
 export function buildChainPairs(taskIds: string[]): string[] {
   return taskIds.slice(1).map((loserId, index) => `${taskIds[index]}>${loserId}`);
 }
+
+/** Returns `pairCount` distinct random pairs. The id with the lower index wins, so they form no cycle. */
+export function generateAcyclicPairs(
+  taskIds: string[],
+  pairCount: number,
+  getRandom: () => number,
+): string[] {
+  const getRandomIndex = () => Math.floor(getRandom() * taskIds.length);
+  const pairs = new Set<string>();
+  while (pairs.size < pairCount) {
+    const [winnerIndex, loserIndex] = [getRandomIndex(), getRandomIndex()];
+    if (winnerIndex < loserIndex) pairs.add(`${taskIds[winnerIndex]}>${taskIds[loserIndex]}`);
+  }
+  return [...pairs];
+}

@@ -7,7 +7,7 @@ import { createDeadlinesSnapshot, createScopeSnapshot } from '@/services/widgets
 import { createAppStore } from '@/stores/appStore';
 import { buildComparison, buildList, buildTask } from '@/test/builders';
 import { createRandom, pickRandomItem } from '@/test/random';
-import type { Comparison } from '@/types/comparison';
+import { generateAcyclicPairs, getIds } from '@/test/ranking/records';
 import type { Task } from '@/types/task';
 import type { WidgetActionFile } from '@/types/widgetAction';
 import type { ActivityContent } from '@/types/widgetContent';
@@ -50,21 +50,6 @@ function generateTask(index: number, now: number, getRandom: () => number): Task
   });
 }
 
-/** The task with the lower index wins, so the graph is acyclic. */
-function generateComparisons(
-  tasks: Task[],
-  count: number,
-  now: number,
-  getRandom: () => number,
-): Comparison[] {
-  const pairs = new Set<string>();
-  while (pairs.size < count) {
-    const [winnerIndex, loserIndex] = times(2, () => Math.floor(getRandom() * tasks.length));
-    if (winnerIndex < loserIndex) pairs.add(`${tasks[winnerIndex].id}>${tasks[loserIndex].id}`);
-  }
-  return [...pairs].map((pair, index) => buildComparison(pair, { createdAt: now - DAY_MS + index }));
-}
-
 /** Taps what the live activity shows: #1's circle, or else a random choice. The last tap is at `now`. */
 function generateActionFiles(
   snapshotJson: string,
@@ -94,7 +79,8 @@ function generateActionFiles(
 export function generateScriptInput(size: InputSize, seed: number, now: number): ScriptInput {
   const getRandom = createRandom(seed);
   const fetchedTasks = times(size.taskCount, (index) => generateTask(index, now, getRandom));
-  const comparisons = generateComparisons(fetchedTasks, size.comparisonCount, now, getRandom);
+  const pairs = generateAcyclicPairs(getIds(fetchedTasks), size.comparisonCount, getRandom);
+  const comparisons = pairs.map((pair, index) => buildComparison(pair, { createdAt: now - DAY_MS + index }));
   const store = createAppStore({ getNow: () => now, createId: () => generateId(getRandom) });
   store.setState({
     permissionStatus: 'granted',
