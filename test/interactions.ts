@@ -3,6 +3,9 @@ import { Alert } from 'react-native';
 
 type TestElement = ReturnType<typeof screen.getByText>;
 
+/** Longer than the input lock, the refresh debounce and the save delay. */
+export const SETTLE_DURATION_MS = 1_000;
+
 /** Advances the fake timers and flushes the promises and renders that follow. */
 export async function advanceTime(milliseconds = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -42,4 +45,36 @@ export async function pressAlertButton(label: string): Promise<void> {
   if (!button) throw new Error(`The last alert has no button with label "${label}"`);
   await act(async () => button.onPress?.());
   await advanceTime();
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export function pressCheckbox(name: string | RegExp): Promise<void> {
+  return pressElement(screen.getByRole('checkbox', { name }));
+}
+
+/** Presses a button and waits until its writes have reached the reminders store. */
+export async function submitWithButton(name: string | RegExp): Promise<void> {
+  await pressButton(name);
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Runs `applyChange` as another app or device would, and waits for the refresh. */
+export async function applyExternalChange(applyChange: () => unknown): Promise<void> {
+  await act(async () => void applyChange());
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Sends the event with which iOS reports a swipe down on the top sheet. */
+export async function swipeSheetDown(): Promise<void> {
+  const sheets = screen.UNSAFE_root.findAll(
+    ({ props }) => props.screenId && props.stackPresentation === 'modal',
+  );
+  const sheet = sheets[sheets.length - 1];
+  const eventName = sheet.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  fireEvent(sheet, eventName, { nativeEvent: { dismissCount: 1 } });
+  await advanceTime(SETTLE_DURATION_MS);
 }

@@ -7,11 +7,8 @@ import type { Task } from '@/types/task';
 import { answerPairs } from './answerPairs';
 import { buildTasks } from './builders';
 import { FakeRemindersGateway } from './fakes/FakeRemindersGateway';
-import { advanceTime, pressButton, pressElement, pressMenuItem } from './interactions';
+import { advanceTime, pressButton, pressElement, pressMenuItem, SETTLE_DURATION_MS } from './interactions';
 import { renderApp } from './renderApp';
-
-/** Longer than the input lock, the refresh debounce and the save delay. */
-export const SETTLE_DURATION_MS = 1_000;
 
 export function buildTodayTasks(ids: string[], overrides: Partial<Task> = {}): Task[] {
   return buildTasks(ids, { dueAt: getCalendarDate(Date.now()), ...overrides });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '@/test/interactions';
-import { buildTodayTasks, renderToday, SETTLE_DURATION_MS } from '@/test/rankingScreen';
+import { advanceTime, pressButton, SETTLE_DURATION_MS } from '@/test/interactions';
+import { buildTodayTasks, renderToday } from '@/test/rankingScreen';
 
 test('keeps a task menu closed when its task disappears and returns', async () => {
   const { gateways } = await renderToday(['A']);

@@ -4,19 +4,20 @@ import { getDayDate } from '@/lib/scopes/days';
 import { getStoredPairs } from '@/test/answerPairs';
 import { buildList } from '@/test/builders';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
-import { advanceTime, pressAlertButton, pressButton, pressElement, pressMenuItem } from '@/test/interactions';
 import {
-  buildTodayTasks,
-  completeTask,
-  pressOverflowItem,
-  renderToday,
+  advanceTime,
+  pressAlertButton,
+  pressButton,
+  pressCheckbox,
+  pressMenuItem,
   SETTLE_DURATION_MS,
-} from '@/test/rankingScreen';
+} from '@/test/interactions';
+import { buildTodayTasks, completeTask, pressOverflowItem, renderToday } from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 
 async function selectTasks(titles) {
   await pressOverflowItem('Select');
-  for (const name of titles) await pressElement(screen.getByRole('checkbox', { name }));
+  for (const name of titles) await pressCheckbox(name);
 }
 
 async function getOpenTaskValues(gateways, field) {
@@ -39,7 +40,7 @@ test('check 10: one named undo step reopens three completed tasks', async () => 
   await pressButton('Complete');
   expect(await getOpenTaskValues(gateways, 'id')).toEqual(['D']);
 
-  await pressElement(screen.getByText('Undo Complete'));
+  await pressCheckbox(screen.getByText('Undo Complete'));
 
   expect((await getOpenTaskValues(gateways, 'id')).sort()).toEqual(['A', 'B', 'C', 'D']);
 });

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { getStoredPairs } from '@/test/answerPairs';
-import { advanceTime, pressButton, pressElement, swipeRow } from '@/test/interactions';
+import { advanceTime, pressButton, pressCheckbox, SETTLE_DURATION_MS, swipeRow } from '@/test/interactions';
 import {
   answerUntilConfirmed,
   chooseTask,
@@ -11,7 +11,6 @@ import {
   pressOverflowItem,
   pressTaskMenuItem,
   renderToday,
-  SETTLE_DURATION_MS,
 } from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 
@@ -144,7 +143,7 @@ describe('Reassess', () => {
     const { store } = await renderToday(['A', 'B', 'C', 'D'], ['A>B', 'B>C', 'C>D']);
     await pressOverflowItem('Reassess');
     await pressButton('Choose tasks');
-    await pressElement(screen.getByRole('checkbox', { name: 'D' }));
+    await pressCheckbox('D');
     await pressButton('Done');
 
     await pressButton('Reassess all');

@@ -4,14 +4,16 @@ import { buildList, buildTask } from '@/test/builders';
 import {
   applyExternalChange,
   enterText,
-  renderWithReminders,
+  getLastAlert,
+  pressAlertButton,
+  pressButton,
+  pressMenuItem,
+  pressTab,
   submitWithButton,
   swipeSheetDown,
-  TODAY,
-  TOMORROW,
-} from '@/test/editingScreens';
-import { getLastAlert, pressAlertButton, pressButton, pressMenuItem, pressTab } from '@/test/interactions';
+} from '@/test/interactions';
 import { getChoiceTitles, getTopTaskTitle } from '@/test/rankingScreen';
+import { renderWithReminders, TODAY, TOMORROW } from '@/test/renderWithReminders';
 
 const FORM_URL = '/new-reminder?scopeId=today';
 const LISTS = [buildList(), buildList({ id: 'home', name: 'Home' })];

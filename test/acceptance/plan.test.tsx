@@ -4,14 +4,16 @@ import range from 'lodash/range';
 import { MINUTE_MS } from '@/lib/dates/duration';
 import { buildList, buildTask, buildTasks } from '@/test/builders';
 import {
+  advanceTime,
   applyExternalChange,
+  pressAlertButton,
+  pressButton,
   pressCheckbox,
-  renderWithReminders,
+  pressTab,
   submitWithButton,
-  TODAY,
-} from '@/test/editingScreens';
-import { advanceTime, pressAlertButton, pressButton, pressTab } from '@/test/interactions';
+} from '@/test/interactions';
 import { getChoiceTitles, getRowTitles, getTopTaskTitle } from '@/test/rankingScreen';
+import { renderWithReminders, TODAY } from '@/test/renderWithReminders';
 
 const LISTS = [buildList({ name: 'Work' }), buildList({ id: 'home', name: 'Home' })];
 const TASKS = [buildTask('Report', { dueAt: TODAY }), ...buildTasks(['Laundry', 'Tap'], { listId: 'home' })];

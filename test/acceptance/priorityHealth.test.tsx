@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getCalendarDate } from '@/lib/dates/calendarDate';
 import { DAY_MS } from '@/lib/dates/duration';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { initialRecordsSlice } from '@/stores/slices/recordsSlice';
-import { buildComparison, buildTasks, buildWorkspace } from '@/test/builders';
+import { buildComparison, buildWorkspace } from '@/test/builders';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
 import { pressButton, pressTab } from '@/test/interactions';
+import { buildTodayTasks } from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 
 /** Opens Priority Health with the tasks A to D due today. */
 async function openHealth(state: Partial<AppState>) {
-  const tasks = buildTasks(['A', 'B', 'C', 'D'], { dueAt: getCalendarDate(Date.now()) });
+  const tasks = buildTodayTasks(['A', 'B', 'C', 'D']);
   const app = await renderApp({
     url: '/settings/health',
     gateways: { reminders: new FakeRemindersGateway({ tasks }) },

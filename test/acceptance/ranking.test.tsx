@@ -7,6 +7,7 @@ import {
   pressElement,
   pressMenuItem,
   pressTab,
+  SETTLE_DURATION_MS,
   swipeRow,
 } from '@/test/interactions';
 import {
@@ -20,7 +21,6 @@ import {
   pressOverflowItem,
   pressTaskMenuItem,
   renderToday,
-  SETTLE_DURATION_MS,
 } from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 

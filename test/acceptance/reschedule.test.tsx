@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildList, buildTask } from '@/test/builders';
-import {
-  applyExternalChange,
-  renderWithReminders,
-  submitWithButton,
-  TODAY,
-  TOMORROW,
-} from '@/test/editingScreens';
-import { pressButton, pressElement } from '@/test/interactions';
+import { applyExternalChange, pressButton, pressElement, submitWithButton } from '@/test/interactions';
+import { renderWithReminders, TODAY, TOMORROW } from '@/test/renderWithReminders';
 import { buildDueDate, setTimeZone, TIME_ZONES } from '@/test/timeZone';
 import type { Task } from '@/types/task';
 

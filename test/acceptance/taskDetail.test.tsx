@@ -4,14 +4,16 @@ import { DELETE_DELAY_MS } from '@/services/reminders/deleteDelay';
 import { answerPairs } from '@/test/answerPairs';
 import { buildList, buildTask, buildTasks } from '@/test/builders';
 import {
+  advanceTime,
   applyExternalChange,
   enterText,
-  renderWithReminders,
+  pressAlertButton,
+  pressButton,
+  pressMenuItem,
   submitWithButton,
-  TODAY,
-} from '@/test/editingScreens';
-import { advanceTime, pressAlertButton, pressButton, pressMenuItem } from '@/test/interactions';
+} from '@/test/interactions';
 import { getTopTaskTitle } from '@/test/rankingScreen';
+import { renderWithReminders, TODAY } from '@/test/renderWithReminders';
 import type { Task } from '@/types/task';
 
 const LISTS = [

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildList, buildTask } from '@/test/builders';
+import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
 import {
   applyExternalChange,
   enterText,
-  renderWithReminders,
+  getLastAlert,
   submitWithButton,
   swipeSheetDown,
-} from '@/test/editingScreens';
-import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
-import { getLastAlert } from '@/test/interactions';
+} from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
+import { renderWithReminders } from '@/test/renderWithReminders';
 
 function renderDetail(url = '/task?taskId=A') {
   return renderWithReminders(url, { tasks: [buildTask('A')] });

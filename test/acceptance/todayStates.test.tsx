@@ -5,7 +5,7 @@ import { DAY_MS } from '@/lib/dates/duration';
 import { getDayDate } from '@/lib/scopes/days';
 import { buildTasks } from '@/test/builders';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
-import { advanceTime, pressButton } from '@/test/interactions';
+import { advanceTime, pressButton, SETTLE_DURATION_MS } from '@/test/interactions';
 import {
   buildTodayTasks,
   completeTask,
@@ -13,7 +13,6 @@ import {
   getTopTaskTitle,
   pressTaskMenuItem,
   renderToday,
-  SETTLE_DURATION_MS,
 } from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 

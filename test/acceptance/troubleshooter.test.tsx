@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getCalendarDate } from '@/lib/dates/calendarDate';
 import type { AppState } from '@/stores/appStore';
 import { initialRecordsSlice } from '@/stores/slices/recordsSlice';
-import { buildComparison, buildTasks, buildWorkspace } from '@/test/builders';
+import { buildComparison, buildWorkspace } from '@/test/builders';
 import type { FakeGateways } from '@/test/fakes/createFakeGateways';
 import { FakeCloudSyncGateway } from '@/test/fakes/FakeCloudSyncGateway';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
 import { getLastAlert, pressAlertButton, pressButton, pressMenuItem } from '@/test/interactions';
+import { buildTodayTasks } from '@/test/rankingScreen';
 import { renderApp } from '@/test/renderApp';
 
 function createReminders(): FakeRemindersGateway {
-  return new FakeRemindersGateway({ tasks: buildTasks(['A', 'B'], { dueAt: getCalendarDate(Date.now()) }) });
+  return new FakeRemindersGateway({ tasks: buildTodayTasks(['A', 'B']) });
 }
 
 async function openTroubleshooter(state: Partial<AppState> = {}, gateways: Partial<FakeGateways> = {}) {

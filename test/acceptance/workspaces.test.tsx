@@ -8,13 +8,16 @@ import { buildList, buildTasks, DEFAULT_LIST_ID } from '@/test/builders';
 import {
   applyExternalChange,
   enterText,
+  getLastAlert,
+  pressAlertButton,
+  pressButton,
   pressCheckbox,
-  renderWithReminders,
+  pressMenuItem,
+  pressTab,
   submitWithButton,
-  TODAY,
-} from '@/test/editingScreens';
-import { getLastAlert, pressAlertButton, pressButton, pressMenuItem, pressTab } from '@/test/interactions';
+} from '@/test/interactions';
 import { answerUntilConfirmed, chooseTask, getChoiceTitles, getTopTaskTitle } from '@/test/rankingScreen';
+import { renderWithReminders, TODAY } from '@/test/renderWithReminders';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
