@@ -1,5 +1,5 @@
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectFinishedTasks } from '@/stores/selectors/tasks';
+import { selectCurrentTaskId, selectFinishedTasks } from '@/stores/selectors/tasks';
 
 const MESSAGES_BY_REASON = {
   taskCompleted: {
@@ -23,7 +23,7 @@ const MESSAGES_BY_REASON = {
 /** Describes why the task with `taskId` is not among the open tasks. */
 export function useMissingTaskMessage(taskId: string) {
   const reason = useAppSelector((state) => {
-    const currentId = state.taskIdAliases.get(taskId) ?? taskId;
+    const currentId = selectCurrentTaskId(state, taskId);
     return selectFinishedTasks(state).find(({ id }) => id === currentId)?.reason;
   });
   return MESSAGES_BY_REASON[reason ?? 'unknown'];
