@@ -21,10 +21,10 @@ interface PlanTaskRowProps {
 }
 
 function InclusionChip({ planTask, dayPhrase }: Omit<PlanTaskRowProps, 'onToggle'>) {
-  const { isIncludedByDefault, placement } = planTask;
-  if (!isIncludedByDefault || placement === 'member')
+  const { isIncludedByDefault, inclusionReason } = planTask;
+  if (!isIncludedByDefault || inclusionReason === 'member')
     return <Chip tone="success" icon="check" label="Added" />;
-  if (placement === 'overdue') return <Chip tone="error" icon="alert" label="Overdue" />;
+  if (inclusionReason === 'overdue') return <Chip tone="error" icon="alert" label="Overdue" />;
   return <Chip tone="warning" icon="clock" label={`Due ${dayPhrase}`} />;
 }
 

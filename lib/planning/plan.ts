@@ -80,7 +80,7 @@ export function buildPlan(input: PlanInput): Plan {
     unfinishedTasks: input.day === 'tomorrow' ? findUnfinishedTasks(input, planTasks) : [],
     listIds,
     includesOverdue,
-    overdueCount: selectedListTasks.filter(({ placement }) => placement === 'overdue').length,
+    overdueCount: selectedListTasks.filter(({ inclusionReason }) => inclusionReason === 'overdue').length,
     slotCount: Math.min(input.scope.k, total.plannedCount),
   };
 }

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 
-import { getDayPlacement } from '@/lib/scopes/dayPlacement';
+import { getInclusionReason } from '@/lib/scopes/inclusionReason';
 import { getSelectedLists } from '@/lib/scopes/listSelection';
 import { getDecidingMemberships } from '@/lib/scopes/memberships';
 import type { DayMembership } from '@/types/dayMembership';
@@ -23,7 +23,7 @@ export interface PlanTasksInput {
 export interface PlanTask {
   task: Task;
   /** Why the saved data puts the task in the day, assuming that its list is selected. */
-  placement: ReturnType<typeof getDayPlacement>;
+  inclusionReason: ReturnType<typeof getInclusionReason>;
   isIncluded: boolean;
   /** The value of `isIncluded` without the draft's entry for this task. */
   isIncludedByDefault: boolean;
@@ -42,16 +42,17 @@ export function applyPlanDraft({ day, date, scope, draft, tasks, lists, dayMembe
 
   const planTasks = tasks.map((task): PlanTask => {
     const membership = membershipsByTaskId.get(task.id);
-    const placement = getDayPlacement(task, { day, date, membership, selectedListIds: allListIds });
-    const isPlaced = placement === 'overdue' ? includesOverdue : placement !== null;
-    const isIncludedByDefault = placement === 'member' || (isPlaced && selectedListIds.has(task.listId));
+    const inclusionReason = getInclusionReason(task, { day, date, membership, selectedListIds: allListIds });
+    const isEligible = inclusionReason === 'overdue' ? includesOverdue : inclusionReason !== null;
+    const isIncludedByDefault =
+      inclusionReason === 'member' || (isEligible && selectedListIds.has(task.listId));
     const draftInclusion = draft.inclusionByTaskId.get(task.id);
     return {
       task,
-      placement,
+      inclusionReason,
       isIncluded: draftInclusion ?? isIncludedByDefault,
       isIncludedByDefault,
-      isIncludedWithList: draftInclusion ?? isPlaced,
+      isIncludedWithList: draftInclusion ?? isEligible,
     };
   });
   return { listIds, includesOverdue, planTasks };

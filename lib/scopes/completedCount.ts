@@ -4,8 +4,8 @@ import type { ReminderList } from '@/types/reminderList';
 import type { Scope } from '@/types/scope';
 import type { FinishedTask } from '@/types/task';
 
-import { getDayPlacement } from './dayPlacement';
 import { getDayDate } from './days';
+import { getInclusionReason } from './inclusionReason';
 import { getSelectedLists } from './listSelection';
 import { getDecidingMemberships } from './memberships';
 
@@ -39,7 +39,7 @@ export function countCompletedTasks({
   return completedTasks.filter((task) => {
     const membership = membershipsByTaskId.get(task.id);
     return (
-      getDayPlacement({ ...task, recurrence: null }, { day, date, selectedListIds, membership }) !== null
+      getInclusionReason({ ...task, recurrence: null }, { day, date, selectedListIds, membership }) !== null
     );
   }).length;
 }

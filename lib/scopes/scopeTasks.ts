@@ -6,9 +6,9 @@ import type { ReminderList } from '@/types/reminderList';
 import type { Scope } from '@/types/scope';
 import type { FinishedTask, Task } from '@/types/task';
 
-import { getDayPlacement } from './dayPlacement';
 import { getDayDate } from './days';
 import { getDeferralEnd, isDeferredByUser } from './deferral';
+import { getInclusionReason } from './inclusionReason';
 import { getSelectedLists } from './listSelection';
 import { getDecidingMemberships } from './memberships';
 
@@ -60,10 +60,10 @@ export function getScopeTasks({
   const result = createEmptyScopeTasks();
   for (const task of tasks) {
     const membership = membershipsByTaskId.get(task.id);
-    const placement = day && getDayPlacement(task, { day, date, selectedListIds, membership });
-    const isInScope = day ? placement !== null : selectedListIds.has(task.listId);
+    const inclusionReason = day && getInclusionReason(task, { day, date, selectedListIds, membership });
+    const isInScope = day ? inclusionReason !== null : selectedListIds.has(task.listId);
     if (!isInScope) continue;
-    if (placement === 'overdue' && !scope.includesOverdue) {
+    if (inclusionReason === 'overdue' && !scope.includesOverdue) {
       result.overdueTasks.push(task);
       continue;
     }

@@ -13,7 +13,7 @@ interface DayContext {
 }
 
 /** Returns why `task` belongs to the day, or null when it does not. `overdue` means due on an earlier date. */
-export function getDayPlacement(
+export function getInclusionReason(
   task: Pick<Task, 'listId' | 'dueAt' | 'hasTime' | 'recurrence'>,
   { day, date, selectedListIds, membership }: DayContext,
 ): 'member' | 'due' | 'overdue' | null {
