@@ -1,4 +1,4 @@
-import { settleReviews } from '@/stores/actions/reviews';
+import { endResolvedReviews } from '@/stores/actions/reviews';
 import type { AppStore } from '@/stores/appStore';
 
 import { createClockService } from './clockService';
@@ -23,7 +23,7 @@ export function startServices(store: AppStore, gateways: Gateways) {
     focus: createFocusService(store, gateways),
     cloudSync: createCloudSyncService(store, gateways, persistence),
   };
-  const unsubscribe = store.subscribe(() => settleReviews(store));
+  const unsubscribe = store.subscribe(() => endResolvedReviews(store));
   let isStopped = false;
 
   void persistence.loadState().then(() => {

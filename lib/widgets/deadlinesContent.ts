@@ -52,7 +52,7 @@ export function selectDeadlines(data: DeadlinesData, now: number): DeadlineSelec
   return { medium: selectTasks(data, MEDIUM_ROW_COUNT, now), large: selectTasks(data, LARGE_ROW_COUNT, now) };
 }
 
-function buildList({ tasks, overflowLabel }: TaskSelection, context: TaskContext): DeadlineList {
+function buildDeadlineList({ tasks, overflowLabel }: TaskSelection, context: TaskContext): DeadlineList {
   const hasNotes = tasks.length <= MAX_DEADLINE_COUNT_WITH_NOTES;
   const rows = tasks.map((task) => ({
     ...buildWidgetTask(task, context),
@@ -72,8 +72,8 @@ export function buildDeadlinesContent(
 ): DeadlinesContent {
   return {
     ...buildDeadlinesMessageContent(large.tasks.length === 0 ? NO_DEADLINES_MESSAGE : null),
-    medium: buildList(medium, context),
-    large: buildList(large, context),
+    medium: buildDeadlineList(medium, context),
+    large: buildDeadlineList(large, context),
     footer: formatSyncHint(context.unsyncedCount),
   };
 }

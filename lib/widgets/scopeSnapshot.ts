@@ -6,7 +6,7 @@ import { OPEN_APP_MESSAGE } from './messages';
 import { packComparisons, packTask } from './packing';
 import { buildScopeContent, buildScopeMessageContent } from './scopeContent';
 import { type ScopeSource, summarizeScope } from './scopeSummary';
-import { findPathComparisons } from './snapshotComparisons';
+import { findConnectingComparisons } from './snapshotComparisons';
 import { SNAPSHOT_VERSION } from './snapshotFile';
 import { MAX_DAY_COUNT, type SnapshotTasks } from './snapshotTasks';
 
@@ -36,7 +36,9 @@ function narrowSource(source: ScopeSource, tasks: Task[], now: number): ScopeSou
     finishedTasks: source.finishedTasks.filter(
       ({ id, finishedAt }) => taskIds.has(id) || finishedAt >= midnight,
     ),
-    comparisons: canShareComparisons ? source.comparisons : findPathComparisons(source.comparisons, tasks),
+    comparisons: canShareComparisons
+      ? source.comparisons
+      : findConnectingComparisons(source.comparisons, tasks),
   };
 }
 

@@ -4,7 +4,7 @@ import type { OpenReview } from '@/types/review';
 import type { Task } from '@/types/task';
 
 /** Returns the comparisons that lie on a path from one of `tasks` to another. */
-export function findPathComparisons(comparisons: Comparison[], tasks: Task[]): Comparison[] {
+export function findConnectingComparisons(comparisons: Comparison[], tasks: Task[]): Comparison[] {
   const taskIds = new Set(tasks.map((task) => task.id));
   const beatenIds = findReachableIds(comparisons, taskIds, 'losers');
   const reachedComparisons = comparisons.filter(
@@ -24,5 +24,5 @@ export function findRelevantComparisons(
     (comparison) => carriesPath(comparison) && isInOpenReview(comparison, openReviews),
   );
   const effectiveComparisons = getEffectiveComparisons({ comparisons, openReviews });
-  return findPathComparisons([...effectiveComparisons, ...reviewComparisons], openTasks);
+  return findConnectingComparisons([...effectiveComparisons, ...reviewComparisons], openTasks);
 }

@@ -32,7 +32,7 @@ export const comparisonRowsSchema = z.object({
 
 type ComparisonRows = z.infer<typeof comparisonRowsSchema>;
 
-export function packComparisons(comparisons: Comparison[]): ComparisonRows {
+export function packComparisonRows(comparisons: Comparison[]): ComparisonRows {
   const indexesByString = new Map<string, number>();
   const getIndex = (value: string) => getOrAddIndex(indexesByString, value);
 
@@ -53,7 +53,7 @@ export function packComparisons(comparisons: Comparison[]): ComparisonRows {
   return { strings: [...indexesByString.keys()], rows };
 }
 
-export function unpackComparisons({ strings, rows }: ComparisonRows): Comparison[] {
+export function unpackComparisonRows({ strings, rows }: ComparisonRows): Comparison[] {
   function getString(index: number): string {
     if (index in strings) return strings[index];
     throw new RangeError(`index must be an integer below ${strings.length}, received ${index}`);

@@ -5,7 +5,7 @@ import { dayMembershipSchema } from '@/types/dayMembership';
 import { scopeSchema } from '@/types/scope';
 import { timestampSchema } from '@/types/versionedRecord';
 
-import { comparisonRowsSchema, packComparisons, unpackComparisons } from './comparisonRows';
+import { comparisonRowsSchema, packComparisonRows, unpackComparisonRows } from './comparisonRows';
 import { compressText, decompressText } from './compression';
 
 const PAYLOAD_FORMAT_VERSION = 1;
@@ -34,7 +34,7 @@ export function encodePayload({ writtenAt, watermarks, restoredFrom, tables }: P
     writtenAt,
     watermarks,
     restoredFrom,
-    comparisons: packComparisons(tables.comparisons),
+    comparisons: packComparisonRows(tables.comparisons),
     scopes: tables.scopes,
     dayMemberships: tables.dayMemberships,
   };
@@ -50,7 +50,7 @@ export function decodePayload(deviceId: string, text: string): Payload | Payload
   try {
     const body = bodySchema.parse(JSON.parse(decompressText(text.slice(PREFIX.length))));
     const { comparisons, scopes, dayMemberships, ...header } = body;
-    const tables = { comparisons: unpackComparisons(comparisons), scopes, dayMemberships };
+    const tables = { comparisons: unpackComparisonRows(comparisons), scopes, dayMemberships };
     return createPayload({ deviceId, ...header, tables });
   } catch {
     return 'unreadablePayload';

@@ -41,7 +41,7 @@ export function cancelReview(store: AppStore, scopeId: string): void {
 }
 
 /** Ends the reviews that became resolved without a user action, for example through a refresh. */
-export function settleReviews(store: AppStore): void {
+export function endResolvedReviews(store: AppStore): void {
   const state = store.getState();
   if (selectOpenReviews(state).length === 0) return;
   store.setState(finishResolvedReviews(state, getNextVersion(store)));

@@ -9,7 +9,7 @@ import {
   answerPairs,
   createAccount,
   getActivePairs,
-  relaunchDevice,
+  saveAndRelaunchDevice,
   START_TIME,
   startDevice,
   waitForSync,
@@ -52,7 +52,7 @@ describe.each([
 test('an unreadable value is reported in one launch only', async () => {
   const phone = await startPhone(new FakeStorageGateway({ [KEY]: '{' }));
 
-  const relaunched = await relaunchDevice(phone);
+  const relaunched = await saveAndRelaunchDevice(phone);
 
   expect(relaunched.store.getState().hasUnreadableData).toBe(false);
 });
@@ -81,7 +81,7 @@ test('unreadable comparisons are recovered from the copy of the device’s cloud
   await waitForSync();
   storage.items.set(KEY, '{');
 
-  const relaunched = await relaunchDevice(phone);
+  const relaunched = await saveAndRelaunchDevice(phone);
 
   expect(getActivePairs(relaunched)).toEqual(['A>B']);
 });
@@ -100,7 +100,7 @@ describe('a stored value with a newer format', () => {
     const phone = await startPhone(storage);
 
     answerPairs(phone, 'A>B');
-    const relaunched = await relaunchDevice(phone);
+    const relaunched = await saveAndRelaunchDevice(phone);
 
     expect(storage.items.get(KEY)).toBe(newerText);
     expect(getActivePairs(relaunched)).toEqual(['A>B']);

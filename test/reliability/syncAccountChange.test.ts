@@ -3,7 +3,7 @@ import { startTestDevice } from '@/test/startTestDevice';
 import {
   answerPairs,
   getActivePairs,
-  relaunchDevice,
+  saveAndRelaunchDevice,
   START_TIME,
   startDevice,
   startPhoneAndTablet,
@@ -42,7 +42,7 @@ test('sync stays paused after the user declines and relaunches', async () => {
   phone.gateways.cloudSync.changeAccount(emptyCloud);
 
   phone.services.cloudSync.declineAccountChange();
-  await relaunchDevice(phone);
+  await saveAndRelaunchDevice(phone);
   await waitForSync();
 
   expect(emptyCloud.items).toEqual({});

@@ -5,7 +5,7 @@ import {
   answerPairs,
   deletePair,
   getActivePairs,
-  relaunchDevice,
+  saveAndRelaunchDevice,
   skipDays,
   START_TIME,
   startPhoneAndTablet,
@@ -20,7 +20,7 @@ async function startRankedDevices() {
   const { account, phone, tablet } = await startPhoneAndTablet();
   answerPairs(phone, 'A>B', 'C>D');
   await waitForSync();
-  return { account, phone: await relaunchDevice(phone), tablet };
+  return { account, phone: await saveAndRelaunchDevice(phone), tablet };
 }
 
 test('both devices lose a comparison 30 days after its task was completed', async () => {
@@ -83,7 +83,7 @@ test('an answer that an abandoned key holds stays deleted', async () => {
   const { phone, tablet } = await startRankedDevices();
   phone.services.stop();
   deletePair(tablet, 'A>B');
-  const relaunched = await relaunchDevice(tablet);
+  const relaunched = await saveAndRelaunchDevice(tablet);
 
   await skipDays(365, [relaunched]);
 
@@ -94,7 +94,7 @@ test('a device that missed a tombstone altogether still loses the deleted answer
   const { phone, tablet } = await startRankedDevices();
   tablet.gateways.cloudSync.setOnline(false);
   deletePair(phone, 'A>B');
-  await skipDays(91, [await relaunchDevice(phone), tablet]);
+  await skipDays(91, [await saveAndRelaunchDevice(phone), tablet]);
 
   tablet.gateways.cloudSync.setOnline(true);
   await waitForSync();

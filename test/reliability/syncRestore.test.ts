@@ -7,7 +7,7 @@ import {
   createAccount,
   deletePair,
   getActivePairs,
-  relaunchDevice,
+  saveAndRelaunchDevice,
   skipDays,
   START_TIME,
   startDevice,
@@ -52,7 +52,7 @@ test('an old backup does not bring back an answer whose tombstone was purged', a
   await waitForSync();
   const storage = phone.gateways.storage.clone();
   deletePair(phone, 'A>B');
-  phone = await relaunchDevice(phone);
+  phone = await saveAndRelaunchDevice(phone);
   await skipDays(91, [phone]);
 
   const restored = await startDevice(account, 'restored', { storage, isOnline: false });

@@ -7,7 +7,7 @@ import type { TestDevice } from '@/test/startTestDevice';
 
 import { EditLog } from './EditLog';
 import { cancelOpenReviews, performRandomAction, TASK_IDS } from './randomActions';
-import { advanceTime, createAccount, relaunchDevice, skipDays, startDevice } from './syncDevices';
+import { advanceTime, createAccount, saveAndRelaunchDevice, skipDays, startDevice } from './syncDevices';
 
 const MAX_CLOCK_OFFSET_MS = 6 * HOUR_MS;
 const MAX_DOWNLOAD_DELAY_MS = 4 * SYNC_DELAY_MS;
@@ -67,7 +67,7 @@ export class SyncSimulation {
   /** Relaunches about half of the apps first, because an undo stack prevents the purge of its records. */
   async skipDays(dayCount: number): Promise<void> {
     for (const [deviceId, device] of this.devicesById) {
-      if (this.getRandom() < 0.5) this.setDevice(deviceId, await relaunchDevice(device));
+      if (this.getRandom() < 0.5) this.setDevice(deviceId, await saveAndRelaunchDevice(device));
     }
     await skipDays(dayCount, this.devices);
   }

@@ -46,7 +46,7 @@ export async function startPhoneAndTablet(taskIds?: string[]) {
 }
 
 /** Saves, stops and starts the app, which also clears its undo stack. */
-export async function relaunchDevice({ services, gateways }: TestDevice): Promise<TestDevice> {
+export async function saveAndRelaunchDevice({ services, gateways }: TestDevice): Promise<TestDevice> {
   await services.persistence.flushState();
   services.stop();
   return startTestDevice(gateways);
