@@ -2,15 +2,16 @@ import { setImmediate } from 'node:timers/promises';
 
 import { DAY_MS } from '@/lib/dates/duration';
 import { SYNC_DELAY_MS } from '@/services/sync/cloudSyncService';
-import { answerComparison, deleteComparisonsById } from '@/stores/actions/comparisons';
+import { deleteComparisonsById } from '@/stores/actions/comparisons';
+import { answerPairs as answerStorePairs, getStoredPairs } from '@/test/answerPairs';
 import { buildTasks } from '@/test/builders';
 import { createFakeGateways, type FakeGateways } from '@/test/fakes/createFakeGateways';
 import { FakeCloud } from '@/test/fakes/FakeCloud';
 import { FakeCloudSyncGateway } from '@/test/fakes/FakeCloudSyncGateway';
 import { FakeDeviceGateway } from '@/test/fakes/FakeDeviceGateway';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
+import { formatPair, getIds } from '@/test/ranking/records';
 import { startTestDevice, type TestDevice } from '@/test/startTestDevice';
-import type { Comparison } from '@/types/comparison';
 
 export const START_TIME = new Date('2027-01-08T12:00').getTime();
 
@@ -75,31 +76,17 @@ export async function skipDays(dayCount: number, devices: TestDevice[]): Promise
   await waitForSync();
 }
 
-function formatPair({ winnerId, loserId }: Comparison): string {
-  return `${winnerId}>${loserId}`;
-}
-
 /** Answers each `winnerId>loserId` of `pairs` in Today. */
 export function answerPairs({ store }: TestDevice, ...pairs: string[]): void {
-  for (const pair of pairs) {
-    const [winnerId, loserId] = pair.split('>');
-    answerComparison(store, { scopeId: 'today', winnerId, loserIds: [loserId] });
-  }
+  answerStorePairs(store, pairs);
 }
 
 export function deletePair({ store }: TestDevice, pair: string): void {
   const matches = store.getState().comparisons.filter((comparison) => formatPair(comparison) === pair);
-  deleteComparisonsById(
-    store,
-    matches.map(({ id }) => id),
-  );
+  deleteComparisonsById(store, getIds(matches));
 }
 
 /** Returns the sorted pairs of the stored comparisons that are not deleted. */
 export function getActivePairs({ store }: TestDevice): string[] {
-  return store
-    .getState()
-    .comparisons.filter(({ deleted }) => !deleted)
-    .map(formatPair)
-    .sort();
+  return getStoredPairs(store).sort();
 }

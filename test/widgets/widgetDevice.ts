@@ -5,6 +5,7 @@ import { buildList, buildTasks } from '@/test/builders';
 import { createFakeGateways } from '@/test/fakes/createFakeGateways';
 import { FakeRemindersGateway } from '@/test/fakes/FakeRemindersGateway';
 import { FakeWidgetExtension } from '@/test/fakes/FakeWidgetExtension';
+import { getIds } from '@/test/ranking/records';
 import { startTestDevice, type TestDevice } from '@/test/startTestDevice';
 import { parseLocalTime } from '@/test/timeZone';
 import type { Task } from '@/types/task';
@@ -84,12 +85,12 @@ export function completeTopTask(extension: FakeWidgetExtension, scopeId?: string
 
 export function getWidgetRanking({ topTask, rows, pair }: ScopeContent) {
   const rankedRows = topTask ? [topTask, ...rows.filter((row) => row.rankLabel !== null)] : [];
-  return { rankedIds: rankedRows.map(({ id }) => id), choiceIds: pair?.choices.map(({ id }) => id) ?? [] };
+  return { rankedIds: getIds(rankedRows), choiceIds: getIds(pair?.choices ?? []) };
 }
 
 export function getAppRanking({ store }: TestDevice, scopeId = 'today') {
   const { rankedTasks, nextChoices } = selectRanking(store.getState(), scopeId);
-  return { rankedIds: rankedTasks.map(({ id }) => id), choiceIds: nextChoices.map(({ id }) => id) };
+  return { rankedIds: getIds(rankedTasks), choiceIds: getIds(nextChoices) };
 }
 
 /** Answers until the widget shows no pair. The task that is earlier in `preferredIds` wins. */
