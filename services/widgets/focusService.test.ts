@@ -133,18 +133,26 @@ test('a relaunch ends an activity whose session was never saved', async () => {
   expect(getActivities()).toEqual([]);
 });
 
-test('in the background, a completion shows as checked and then gives way to the next task', async () => {
-  answerComparison(device.store, ANSWER);
-  await startSession();
-  await setForeground(device, false);
+describe('a completion in the background', () => {
+  beforeEach(async () => {
+    answerComparison(device.store, ANSWER);
+    await startSession();
+    await setForeground(device, false);
 
-  device.extension.tapButton(getTopTaskButton(getActivities()[0].content), 'liveActivity');
-  device.gateways.widget.emitAction();
+    device.extension.tapButton(getTopTaskButton(getActivities()[0].content), 'liveActivity');
+    device.gateways.widget.emitAction();
+    await jest.advanceTimersByTimeAsync(0);
+  });
 
-  await jest.advanceTimersByTimeAsync(0);
-  expect(getActivities()[0].content.topTask).toMatchObject({ id: 'B', isChecked: true });
-  await jest.advanceTimersByTimeAsync(COMPLETION_DELAY_MS);
-  expect(getActivities()[0].content.topTask).toMatchObject({ id: 'A', isChecked: false });
+  test('is shown as checked', () => {
+    expect(getActivities()[0].content.topTask).toMatchObject({ id: 'B', isChecked: true });
+  });
+
+  test('is replaced by the next task after the completion delay', async () => {
+    await jest.advanceTimersByTimeAsync(COMPLETION_DELAY_MS);
+
+    expect(getActivities()[0].content.topTask).toMatchObject({ id: 'A', isChecked: false });
+  });
 });
 
 describe('when the activity cannot start', () => {

@@ -34,7 +34,7 @@ async function getObservableState({ store, gateways }) {
   };
 }
 
-test.each([
+describe.each([
   ['Complete', (store) => completeTasks(store, ['A', 'B'])],
   ['Compare', (store) => answerComparison(store, { scopeId: 'today', winnerId: 'C', loserIds: ['A', 'B'] })],
   ['Priority Count', (store) => setPriorityCount(store, 'today', 1)],
@@ -54,19 +54,39 @@ test.each([
     'Create',
     (store) => createWorkspace(store, { name: 'Work', description: null, k: 1, listIds: ['list-1'] }),
   ],
-])('undo reverses %s and redo repeats it', async (actionName, runAction) => {
-  const device = await startRankedDevice();
-  const stateBefore = await getObservableState(device);
-  runAction(device.store);
-  const stateAfter = await getObservableState(device);
-  expect(stateAfter).not.toEqual(stateBefore);
-  expect(device.store.getState().undoStack.at(-1).actionName).toBe(actionName);
+])('%s', (actionName, runAction) => {
+  async function performAction() {
+    const device = await startRankedDevice();
+    const stateBefore = await getObservableState(device);
+    runAction(device.store);
+    const stateAfter = await getObservableState(device);
+    expect(stateAfter).not.toEqual(stateBefore);
+    return { device, stateBefore, stateAfter };
+  }
 
-  undoChange(device.store);
-  expect(await getObservableState(device)).toEqual(stateBefore);
+  test('names its undo step', async () => {
+    const { device } = await performAction();
 
-  redoChange(device.store);
-  expect(await getObservableState(device)).toEqual(stateAfter);
+    expect(device.store.getState().undoStack.at(-1).actionName).toBe(actionName);
+  });
+
+  test('is reversed by undo', async () => {
+    const { device, stateBefore } = await performAction();
+
+    undoChange(device.store);
+
+    expect(await getObservableState(device)).toEqual(stateBefore);
+  });
+
+  test('is repeated by redo', async () => {
+    const { device, stateAfter } = await performAction();
+    undoChange(device.store);
+    await waitForWrites();
+
+    redoChange(device.store);
+
+    expect(await getObservableState(device)).toEqual(stateAfter);
+  });
 });
 
 test('complete, undo and redo move a daily task by one occurrence each', async () => {
