@@ -54,7 +54,7 @@ function buildExpandedRows(plan: Plan) {
   );
 }
 
-test('an unchecked list shows what it would cost and adds nothing to the total', () => {
+test('an unchecked list has its own estimate and adds nothing to the total', () => {
   const plan = buildTestPlan({ draft: UNCHECKED_DRAFT });
 
   expect(getPlanList(plan)).toMatchObject({ isSelected: false, plannedCount: 3, comparisonCount: 3 });

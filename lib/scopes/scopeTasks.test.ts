@@ -47,7 +47,7 @@ describe('a day', () => {
     expect(getGroupNames(buildDueTask('2027-01-01'))).toEqual(['candidates']);
   });
 
-  test('sets an overdue task aside when includesOverdue is false', () => {
+  test('returns an overdue task in overdueTasks when includesOverdue is false', () => {
     expect(
       getGroupNames(buildDueTask('2027-01-01'), { scope: { ...TODAY, includesOverdue: false } }),
     ).toEqual(['overdueTasks']);
@@ -112,7 +112,7 @@ describe('a membership', () => {
   });
 });
 
-test('a workspace sets a task aside that was deferred to later today', () => {
+test('a workspace returns a task deferred to later today in laterTasks', () => {
   const task = buildDueTask('2027-01-08T13:00');
   const dayMemberships = [buildDayMembership('A', '2027-01-08', { dueAt: task.dueAt, isDeferred: true })];
 
@@ -134,7 +134,7 @@ describe('a repeating task', () => {
     expect(getGroupNames(buildDailyTask(due), { scope: buildWorkspace() })).toEqual(expected);
   });
 
-  test('is no candidate for the rest of the day after an overdue occurrence was completed', () => {
+  test('is not a candidate for the rest of the day after an overdue occurrence was completed', () => {
     const finishedTasks = [
       {
         ...buildDailyTask('2027-01-07'),

@@ -135,7 +135,7 @@ describe('old day memberships', () => {
     expect(purgeWithOpenTask([addition], task)).toEqual([]);
   });
 
-  test('lose a removal only after the addition that it ended', () => {
+  test('keep a removal until the addition that it ended is purged', () => {
     expect(purgeWithOpenTask([addition, removal])).toEqual([removal]);
     expect(purgeWithOpenTask([removal])).toEqual([]);
   });

@@ -31,7 +31,7 @@ test.each([
   },
 );
 
-test('says so when no task has a due date', async () => {
+test('shows the empty message when no task has a due date', async () => {
   const { extension } = await publishAndClose({ tasks: [buildTask('A')] });
 
   expect(extension.getDeadlinesContent().message?.title).toBe('No deadlines');

@@ -72,7 +72,7 @@ test.each([
   ['2027-01-07', 'Number 1, Taxes, Finance, 1 day overdue'],
   [TODAY, 'Number 1, Taxes, Finance, due today'],
   [`${TODAY}T10:26`, 'Number 1, Taxes, Finance, due in 45 minutes'],
-])('VoiceOver hears the due date %s in words', async (due, expectedLabel) => {
+])('the accessibility label spells out the due date %s', async (due, expectedLabel) => {
   const { extension } = await publishAndClose({
     tasks: [buildTask('Taxes', buildDueDate(due))],
     lists: [buildList({ name: 'Finance' })],
@@ -96,13 +96,13 @@ test('the link of a workspace opens that workspace', async () => {
 });
 
 describe('without candidates', () => {
-  test('an empty day says that it has no tasks', async () => {
+  test('an empty day shows the no-tasks message', async () => {
     const { extension } = await publishAndClose();
 
     expect(extension.getScopeContent().message?.title).toBe('No tasks yet');
   });
 
-  test('a day that was finished in the widget says so', async () => {
+  test('a day that was finished in the widget shows the all-done message', async () => {
     const { extension } = await publishAndClose({ tasks: buildTodayTasks(['A']) });
 
     completeTopTask(extension);

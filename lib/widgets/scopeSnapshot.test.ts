@@ -47,7 +47,7 @@ test('leaves out comparisons that connect no two open tasks', async () => {
   expect(getSnapshotPairs(device)).toEqual(['A>B']);
 });
 
-test('a small scope does not carry a large graph of other tasks', async () => {
+test('a small scope omits a large graph of other tasks', async () => {
   const otherIds = buildIds(1_200);
   const device = await publishAndClose({
     tasks: [...buildTodayTasks(['A', 'B']), ...buildTasks(otherIds)],

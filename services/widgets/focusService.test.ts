@@ -159,7 +159,7 @@ describe('when the activity cannot start', () => {
   test.each([
     [{ isEnabled: false }, /turn on Live Activities/],
     [{ startError: new Error('globalMaximumExceeded') }, /couldn’t add it/],
-  ])('the session continues and says why (%#)', async (fault, expectedMessage) => {
+  ])('the session continues and shows a notice (%#)', async (fault, expectedMessage) => {
     Object.assign(device.gateways.liveActivity, fault);
 
     await startSession();

@@ -132,7 +132,7 @@ describe('after the permission is revoked', () => {
     expect([...gateways.widget.snapshotFiles.values()].join()).not.toContain('Taxes');
   });
 
-  test('both widgets say why they are empty', async () => {
+  test('both widgets show the no-permission message', async () => {
     const { extension } = await revokePermission();
 
     expect(extension.getScopeContent().message?.title).toBe('No access to Reminders');

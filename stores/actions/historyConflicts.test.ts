@@ -32,7 +32,7 @@ test('does not overwrite notes that another app changed after the step', async (
   expect(gateways.reminders.findTask('A').notes).toBe('Edited in another app');
 });
 
-test('does not rewind a repeating task that another app completed again', async () => {
+test('does not reopen an earlier occurrence of a repeating task that another app completed again', async () => {
   const { store, gateways } = await startRankedDevice([
     buildTask('daily', { dueAt: TODAY, recurrence: 'FREQ=DAILY' }),
   ]);

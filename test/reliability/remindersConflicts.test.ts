@@ -48,7 +48,7 @@ test('a newer edit in Reminders wins', async () => {
   expect(await sendQueuedEdits()).toMatchObject({ notes: 'Remote' });
 });
 
-test('the user is told when an edit loses', async () => {
+test('an overridden edit shows a notice', async () => {
   await editInApp({ notes: 'Local' });
   await editInReminders({ notes: 'Remote' });
 

@@ -17,7 +17,7 @@ function readFixtureData(name: string): unknown {
   return JSON.parse(readFixture(name)).data;
 }
 
-test.each(PERSISTED_FIELDS)('version 1 of %s opens whole', async (field) => {
+test.each(PERSISTED_FIELDS)('version 1 of %s decodes without loss', async (field) => {
   const storage = new FakeStorageGateway({ [`foremost.${field}`]: readFixture(field) });
   const device = new FakeDeviceGateway();
   const store = createAppStore(device);
@@ -28,7 +28,7 @@ test.each(PERSISTED_FIELDS)('version 1 of %s opens whole', async (field) => {
   expect(store.getState().hasUnreadableData).toBe(false);
 });
 
-test('version 1 of the cloud payload opens whole', () => {
+test('version 1 of the cloud payload decodes without loss', () => {
   const copies = decodeCopies(getTextsByDeviceId(JSON.parse(readFixture('cloudItems'))));
 
   expect(copies.get('phone')?.payload).toMatchObject({

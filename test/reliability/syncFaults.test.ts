@@ -93,7 +93,7 @@ test('an empty read deletes nothing', async () => {
   expect(getActivePairs(relaunched)).toEqual(['A>B', 'C>D']);
 });
 
-test('a value that arrives late does not bring back a deleted answer', async () => {
+test('a value that arrives late does not restore a deleted answer', async () => {
   const { cloud, phone, tablet } = await startSyncedDevices();
   const staleText = cloud.items[PHONE_KEY];
   deletePair(phone, 'A>B');
@@ -146,7 +146,7 @@ describe('a full quota', () => {
     expect(phone.store.getState().syncProblem).toBe('quotaExceeded');
   });
 
-  test('delays an answer only until there is room', async () => {
+  test('delays an answer only until the payload fits the quota', async () => {
     const { cloud, phone, tablet } = await startSyncedDevices();
     fillQuota(cloud);
     answerPairs(phone, 'B>C');

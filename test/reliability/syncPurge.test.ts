@@ -23,7 +23,7 @@ async function startRankedDevices() {
   return { account, phone: await saveAndRelaunchDevice(phone), tablet };
 }
 
-test('both devices lose a comparison 30 days after its task was completed', async () => {
+test('both devices purge a comparison 30 days after its task was completed', async () => {
   const { account, phone, tablet } = await startRankedDevices();
   account.reminders.database.completeTask('A');
   await waitForSync();
@@ -90,7 +90,7 @@ test('an answer that an abandoned key holds stays deleted', async () => {
   expect(getActivePairs(relaunched)).toEqual(['C>D']);
 });
 
-test('a device that missed a tombstone altogether still loses the deleted answer', async () => {
+test('a device that never received a tombstone still removes the deleted answer', async () => {
   const { phone, tablet } = await startRankedDevices();
   tablet.gateways.cloudSync.setOnline(false);
   deletePair(phone, 'A>B');

@@ -45,7 +45,7 @@ test('a restored backup does not upload the answers that the cloud already has',
   expect(payload).toMatchObject({ tables: { comparisons: [] } });
 });
 
-test('an old backup does not bring back an answer whose tombstone was purged', async () => {
+test('an old backup does not restore an answer whose tombstone was purged', async () => {
   const account = createAccount();
   let phone = await startDevice(account, 'phone');
   answerPairs(phone, 'A>B');
@@ -63,7 +63,7 @@ test('an old backup does not bring back an answer whose tombstone was purged', a
   expect(restored.store.getState().comparisons).toEqual([]);
 });
 
-test('a restored deletion that was never uploaded outlasts the key of the lost device', async () => {
+test('a restored deletion that was never uploaded is not reverted by the key of the lost device', async () => {
   const { account, phone, tablet } = await startPhoneAndTablet();
   answerPairs(phone, 'A>B');
   await waitForSync();
