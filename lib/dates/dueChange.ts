@@ -31,8 +31,9 @@ export function applyDueChange(due: DueDate, change: DueChange): DueDate {
   if (date === null) return NO_DUE_DATE;
   if (minuteOfDay === null) return { dueAt: date, hasTime: false };
   // Rebuilding an unchanged value would move one in the repeated hour of a daylight-saving change.
-  if (date === current.date && minuteOfDay === current.minuteOfDay)
+  if (date === current.date && minuteOfDay === current.minuteOfDay) {
     return { dueAt: due.dueAt, hasTime: true };
+  }
 
   const localTime = new Date(getStartOfDate(date));
   localTime.setHours(0, minuteOfDay);

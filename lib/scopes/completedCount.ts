@@ -30,8 +30,9 @@ export function countCompletedTasks({
     (task) => task.reason === 'taskCompleted' && task.finishedAt >= midnight,
   );
   const selectedListIds = new Set(getSelectedLists(scope, lists).map((list) => list.id));
-  if (scope.kind === 'workspace')
+  if (scope.kind === 'workspace') {
     return completedTasks.filter((task) => selectedListIds.has(task.listId)).length;
+  }
 
   const day = scope.kind;
   const date = getDayDate(day, now);

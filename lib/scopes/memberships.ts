@@ -20,8 +20,9 @@ export function getDecidingMemberships(
     const coversDate = day === 'today' ? membership.date <= date : membership.date === date;
     if (membership.deleted || !coversDate) continue;
     const latest = membershipsByTaskId.get(membership.taskId);
-    if (!latest || isLaterMembership(membership, latest))
+    if (!latest || isLaterMembership(membership, latest)) {
       membershipsByTaskId.set(membership.taskId, membership);
+    }
   }
   return membershipsByTaskId;
 }

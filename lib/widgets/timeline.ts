@@ -75,7 +75,8 @@ export function buildTimeline<Content>(
 
   // WidgetKit can postpone a reload, and the day must roll over regardless.
   const midnight = getStartOfNextDay(now);
-  if (midnight >= nextDate)
+  if (midnight >= nextDate) {
     entries.push({ date: midnight, content: getPeriod(midnight).buildContent(midnight) });
+  }
   return { entries, reloadAt: nextDate };
 }

@@ -58,8 +58,9 @@ export function createCloudSyncService(
     adoptSyncState(store);
     unsubscribeFunctions = [
       store.subscribe((state, previousState) => {
-        if (haveTablesChanged(state, previousState) || state.reviews !== previousState.reviews)
+        if (haveTablesChanged(state, previousState) || state.reviews !== previousState.reviews) {
           scheduleSync();
+        }
       }),
       gateways.cloudSync.subscribe(handleCloudChange),
       // Leaving the foreground syncs too, because timers do not run while the app is suspended.

@@ -34,8 +34,9 @@ function discardCopies(store: AppStore, isDiscarded: (deviceId: string) => boole
   const { copies, discardedCopyRecordIds } = store.getState().syncState;
   const discardedCopies = decodeCopies(pickBy(copies, (_, id) => isDiscarded(id)));
   const recordIds = { ...discardedCopyRecordIds };
-  for (const [deviceId, { payload }] of discardedCopies)
+  for (const [deviceId, { payload }] of discardedCopies) {
     recordIds[deviceId] = [...payload.versionsById.keys()];
+  }
   updateSyncState(store, {
     copies: omitBy(copies, (_, id) => isDiscarded(id)),
     discardedCopyRecordIds: recordIds,

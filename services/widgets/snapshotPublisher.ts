@@ -20,8 +20,9 @@ function getFileBuilders(state: AppState, { includedIds, savedIds }: ActionIds):
   const scopes = selectScopes(state).map(({ id, name }) => ({ id, name }));
   const index: SnapshotIndex = { scopes, appliedActionIds: savedIds };
   const builders = new Map<string, () => unknown>([[INDEX_FILE_NAME, () => index]]);
-  for (const { id } of scopes)
+  for (const { id } of scopes) {
     builders.set(getScopeFileName(id), () => createScopeSnapshot(state, id, includedIds));
+  }
   return builders.set(DEADLINES_FILE_NAME, () => createDeadlinesSnapshot(state, includedIds));
 }
 

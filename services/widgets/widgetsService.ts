@@ -54,8 +54,9 @@ export function createWidgetsService(
       .getState()
       .undoableWidgetCompletions.map(({ createdAt }) => createdAt + COMPLETION_DELAY_MS - store.getNow());
     if (!hasSucceeded) delays.push(PUBLISH_RETRY_DELAY_MS);
-    if (delays.length > 0)
+    if (delays.length > 0) {
       nextRunTimer = setTimeout(syncWidgets, Math.max(MIN_RUN_INTERVAL_MS, Math.min(...delays)));
+    }
   }
 
   function handleStateChange(state: AppState, previousState: AppState): void {

@@ -13,8 +13,9 @@ export const selectNewestTimestamp = createSelector(
   (comparisons, ...otherTables) => {
     let newestTimestamp = 0;
     // Only a comparison's `createdAt` can exceed its `updatedAt`: a widget assigns it.
-    for (const { createdAt, updatedAt } of comparisons)
+    for (const { createdAt, updatedAt } of comparisons) {
       newestTimestamp = Math.max(newestTimestamp, createdAt, updatedAt);
+    }
     for (const { updatedAt } of otherTables.flat()) newestTimestamp = Math.max(newestTimestamp, updatedAt);
     return newestTimestamp;
   },

@@ -81,8 +81,9 @@ export class FakeRemindersGateway implements RemindersGateway {
   requestPermission(): Promise<PermissionStatus> {
     return this.faults.runCall('requestPermission', () => {
       // iOS shows the prompt only once.
-      if (this.permissionStatus === 'undetermined')
+      if (this.permissionStatus === 'undetermined') {
         this.importState({ permissionStatus: this.permissionResponse });
+      }
       return this.permissionStatus;
     });
   }

@@ -103,6 +103,7 @@ export function answerEveryPair(
     const { choiceIds } = getWidgetRanking(extension.getScopeContent(scopeId));
     return preferredIds.find((id) => choiceIds.includes(id));
   };
-  for (let winnerId = findWinnerId(); winnerId; winnerId = findWinnerId())
+  for (let winnerId = findWinnerId(); winnerId; winnerId = findWinnerId()) {
     chooseTask(extension, winnerId, scopeId);
+  }
 }
