@@ -1,6 +1,7 @@
 import { selectIsTaskInDay } from '@/stores/selectors/scopes';
 import { buildDayMembership, buildTask } from '@/test/builders';
 import { startRankedDevice } from '@/test/rankedDevice';
+import { startTestDevice } from '@/test/startTestDevice';
 
 import { addTasksToDay, removeTasksFromDay } from './days';
 import { createTask, rescheduleTasks } from './tasks';
