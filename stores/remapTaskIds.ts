@@ -1,3 +1,6 @@
+import { reuseArray } from '@/lib/collections';
+import type { Comparison } from '@/types/comparison';
+import type { DayMembership } from '@/types/dayMembership';
 import type { TaskOperation } from '@/types/pendingWrite';
 
 import type { AppStore } from './appStore';
@@ -21,25 +24,23 @@ export function remapTaskIds(store: AppStore, newIdsByOldId: Map<string, string>
     return { ...operation, task: remapTask(operation.task) };
   }
 
+  function remapComparison(comparison: Comparison): Comparison {
+    const { winnerId, loserId } = comparison;
+    if (!newIdsByOldId.has(winnerId) && !newIdsByOldId.has(loserId)) return comparison;
+    return { ...comparison, ...version, winnerId: remapId(winnerId), loserId: remapId(loserId) };
+  }
+
+  function remapMembership(membership: DayMembership): DayMembership {
+    if (!newIdsByOldId.has(membership.taskId)) return membership;
+    return { ...membership, ...version, taskId: remapId(membership.taskId) };
+  }
+
   function remapTables({ comparisons, dayMemberships, scopes, reviews }: RecordTables): RecordTables {
     return {
       scopes,
       reviews,
-      comparisons: comparisons.map((comparison) =>
-        newIdsByOldId.has(comparison.winnerId) || newIdsByOldId.has(comparison.loserId)
-          ? {
-              ...comparison,
-              ...version,
-              winnerId: remapId(comparison.winnerId),
-              loserId: remapId(comparison.loserId),
-            }
-          : comparison,
-      ),
-      dayMemberships: dayMemberships.map((membership) =>
-        newIdsByOldId.has(membership.taskId)
-          ? { ...membership, ...version, taskId: remapId(membership.taskId) }
-          : membership,
-      ),
+      comparisons: reuseArray(comparisons, comparisons.map(remapComparison)),
+      dayMemberships: reuseArray(dayMemberships, dayMemberships.map(remapMembership)),
     };
   }
 
