@@ -1,5 +1,5 @@
 import type { ExplanationRow } from '@/lib/ranking';
-import { describeIntermediateTask } from '@/lib/tasks/title';
+import { describeIntermediateTask } from '@/lib/tasks/quotedTitles';
 import { formatCount } from '@/lib/text/plural';
 import type { Task } from '@/types/task';
 

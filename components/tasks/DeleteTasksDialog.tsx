@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { listTitles } from '@/lib/tasks/title';
+import { listTitles } from '@/lib/tasks/quotedTitles';
 import type { TaskFields } from '@/types/task';
 
 interface DeleteTasksDialogProps {

@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { MessageSheet } from '@/components/app/MessageSheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useAppStore } from '@/hooks/useAppStore';
-import { describeTasks } from '@/lib/tasks/title';
+import { describeTasks } from '@/lib/tasks/quotedTitles';
 import { rescheduleTasks } from '@/stores/actions/tasks';
 import { selectIsTaskWritable, selectTasks } from '@/stores/selectors/tasks';
 

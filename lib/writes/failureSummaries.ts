@@ -2,7 +2,8 @@ import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
-import { describeTasks, getDisplayTitle } from '@/lib/tasks/title';
+import { describeTasks } from '@/lib/tasks/quotedTitles';
+import { getDisplayTitle } from '@/lib/tasks/title';
 import type { PendingWrite, TaskOperation } from '@/types/pendingWrite';
 
 /** The failed writes that have one cause, in the user's words. */

@@ -1,4 +1,4 @@
-import { describeTasks } from '@/lib/tasks/title';
+import { describeTasks } from '@/lib/tasks/quotedTitles';
 import { recordAttempts, replaceWrites, selectBatch } from '@/lib/writes/batches';
 import { applyWriteResults, getChangedTaskIds, type WriteResult } from '@/lib/writes/writeResults';
 import type { PersistenceService } from '@/services/persistence/persistenceService';

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 
-import { describeTasks, listTitles } from '@/lib/tasks/title';
+import { describeTasks, listTitles } from '@/lib/tasks/quotedTitles';
 import type { AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import type { RecordTables } from '@/stores/recordTables';

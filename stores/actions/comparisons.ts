@@ -8,7 +8,7 @@ import {
   isInOpenReview,
   recordComparisons,
 } from '@/lib/ranking';
-import { describeIntermediateTask, describeTasks, quoteTitle } from '@/lib/tasks/title';
+import { describeIntermediateTask, describeTasks, quoteTitle } from '@/lib/tasks/quotedTitles';
 import { formatCount } from '@/lib/text/plural';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';

@@ -1,7 +1,7 @@
 import { DAY_NAMES, getDayDate } from '@/lib/scopes/days';
 import { buildListSelection } from '@/lib/scopes/listSelection';
 import { setMemberships } from '@/lib/scopes/memberships';
-import { describeTasks } from '@/lib/tasks/title';
+import { describeTasks } from '@/lib/tasks/quotedTitles';
 import type { AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import { selectTasks } from '@/stores/selectors/tasks';

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 
 import { indexById } from '@/lib/collections';
-import { listTitles } from '@/lib/tasks/title';
+import { listTitles } from '@/lib/tasks/quotedTitles';
 import { canApplyOperation } from '@/lib/writes';
 import { applyChange } from '@/stores/applyChange';
 import type { AppState, AppStore } from '@/stores/appStore';

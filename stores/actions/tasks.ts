@@ -1,5 +1,5 @@
 import { applyDueChange, type DueChange } from '@/lib/dates/dueChange';
-import { quoteTitle } from '@/lib/tasks/title';
+import { quoteTitle } from '@/lib/tasks/quotedTitles';
 import type { AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import { selectListsById, selectTasks } from '@/stores/selectors/tasks';

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { DAY_MS } from '@/lib/dates/duration';
-import { quoteTitle } from '@/lib/tasks/title';
+import { quoteTitle } from '@/lib/tasks/quotedTitles';
 import { getActionAge, isSameOccurrence, UNDO_INTERVAL_MS } from '@/lib/widgets/pendingActions';
 import { replayAnswer } from '@/lib/widgets/replay';
 import type { AppState, AppStore } from '@/stores/appStore';

@@ -2,7 +2,7 @@ import { countCalendarDays, getCalendarDate } from '@/lib/dates/calendarDate';
 import { getDueCalendarDate, isOverdue } from '@/lib/dates/dueDate';
 import { formatAge } from '@/lib/dates/labels';
 import type { BuriedTask, WeakTopTask } from '@/lib/ranking';
-import { listTitles } from '@/lib/tasks/title';
+import { listTitles } from '@/lib/tasks/quotedTitles';
 import type { Task } from '@/types/task';
 
 function describeUrgency(task: Task, now: number): string {
