@@ -9,6 +9,16 @@ button {
   text-align: start;
 }
 
+/* Text is positioned on iOS, so it is drawn above an earlier absolute sibling. */
+:where(.is_Text) {
+  position: relative;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
 textarea {
   field-sizing: content;
 }

@@ -35,7 +35,7 @@ export function TextInput({
       placeholderTextColor={theme.captionColor.val}
       selectionColor={theme.accentColor.val}
       maxFontSizeMultiplier={MAX_FONT_SCALE.content}
-      style={[VARIANTS[variant], { color: theme[color]?.val, outlineStyle: 'solid', outlineWidth: 0 }, style]}
+      style={[VARIANTS[variant], { color: theme[color]?.val }, style]}
       {...inputProps}
     />
   );
