@@ -45,7 +45,8 @@ export const TaskRow = memo(function TaskRow({ task, rank, scopeKind }: TaskRowP
             flex={1}
             gap={5}
             paddingVertical="$md"
-            paddingHorizontal={2}
+            paddingLeft={2}
+            paddingRight={rank === undefined ? 2 : '$sm'}
             accessibilityActions={accessibilityActions}
             onPress={() => openTask(task.id)}
             onLongPress={() => openTaskMenu(task.id, 'actions')}
