@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { ReassessSheet } from '@/components/comparisons/ReassessSheet';
+import { useSearchParam } from '@/hooks/useSearchParam';
 
 export default function ReassessRoute() {
-  const { scopeId, taskId } = useLocalSearchParams<{ scopeId?: string; taskId?: string }>();
-  return <ReassessSheet scopeId={scopeId} taskId={taskId} />;
+  const scopeId = useSearchParam('scopeId');
+  const taskId = useSearchParam('taskId');
+  return <ReassessSheet key={`${scopeId}/${taskId}`} scopeId={scopeId || null} taskId={taskId || null} />;
 }

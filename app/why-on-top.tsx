@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { WhyOnTopSheet } from '@/components/comparisons/WhyOnTopSheet';
+import { useSearchParam } from '@/hooks/useSearchParam';
 
 export default function WhyOnTopRoute() {
-  const { scopeId = 'today' } = useLocalSearchParams<{ scopeId?: string }>();
-  return <WhyOnTopSheet scopeId={scopeId} />;
+  const scopeId = useSearchParam('scopeId') || 'today';
+  return <WhyOnTopSheet key={scopeId} scopeId={scopeId} />;
 }

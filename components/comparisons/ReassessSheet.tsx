@@ -23,11 +23,20 @@ import { CleanupSection } from './CleanupSection';
 import { buildReassessItems, type ReassessItem } from './reassessItems';
 import { ReassessListItem } from './ReassessListItem';
 
+const NO_TASKS_MESSAGE = {
+  title: 'Nothing to reassess',
+  text: 'Once you have tasks here, you can clear their answers and compare them again.',
+};
+const NO_CHOICE_MESSAGE = {
+  title: 'No task chosen',
+  text: 'When a task’s rank feels wrong, choose it here to compare it again.',
+};
+
 interface ReassessSheetProps {
-  /** Limits the tasks that can be chosen. */
-  scopeId?: string;
-  /** The task chosen at first. Defaults to the first one listed. */
-  taskId?: string;
+  /** Limits the tasks that can be chosen. Null offers every open task. */
+  scopeId: string | null;
+  /** The initially chosen task. Null chooses the first listed task. */
+  taskId: string | null;
 }
 
 export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
@@ -37,11 +46,12 @@ export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
     scopeId ? selectListedTasks(state, scopeId) : selectOpenTasks(state),
   );
   const tasksById = useAppSelector(selectTasksById);
-  const comparisons = useAppSelector((state) => selectListedComparisons(state, scopeId ?? null));
+  const comparisons = useAppSelector((state) => selectListedComparisons(state, scopeId));
   const [isChoosing, setIsChoosing] = useState(false);
   const [requestedIds, setRequestedIds] = useState(taskId ? [taskId] : tasks.slice(0, 1).map(({ id }) => id));
   const chosenTasks = useAppSelector(useShallow((state: AppState) => selectTasks(state, requestedIds)));
   const chosenIds = chosenTasks.map(({ id }) => id);
+  const hasTasks = tasks.length > 0;
 
   if (isChoosing) {
     return (
@@ -57,7 +67,7 @@ export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
 
   function closeAndReassess() {
     router.back();
-    reassessTasks(store, scopeId ?? null, chosenIds);
+    reassessTasks(store, scopeId, chosenIds);
   }
 
   return (
@@ -65,7 +75,11 @@ export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
       title="Reassess"
       rightAction={{ label: 'Done', onPress: () => router.back() }}
       isScrollable={false}
-      footer={<Button label="Reassess all" isDisabled={chosenIds.length === 0} onPress={closeAndReassess} />}
+      footer={
+        hasTasks && (
+          <Button label="Reassess all" isDisabled={chosenIds.length === 0} onPress={closeAndReassess} />
+        )
+      }
     >
       <FlashList
         ref={listRef}
@@ -75,7 +89,7 @@ export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
         getItemType={(item) => item.type}
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
-          tasks.length > 0 ? (
+          hasTasks ? (
             <ChosenTaskPills
               tasks={chosenTasks}
               onRemove={(task) => setRequestedIds(without(chosenIds, task.id))}
@@ -84,11 +98,7 @@ export function ReassessSheet({ scopeId, taskId }: ReassessSheetProps) {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="compare"
-            title="No task chosen"
-            text="When a task’s rank feels wrong, choose it here to clear its answers and compare it again."
-          />
+          <EmptyState icon="compare" {...(hasTasks ? NO_CHOICE_MESSAGE : NO_TASKS_MESSAGE)} />
         }
         ListFooterComponent={<CleanupSection comparisons={comparisons} />}
       />

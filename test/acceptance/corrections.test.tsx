@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getStoredPairs } from '@/test/answerPairs';
 import { advanceTime, pressButton, pressCheckbox, SETTLE_DURATION_MS, swipeRow } from '@/test/interactions';
@@ -38,6 +39,14 @@ describe('Why on top', () => {
     await pressButton('Delete comparison with C');
 
     expect(screen.getByText('Still ahead of “C”, through “B”')).toBeOnTheScreen();
+  });
+
+  test('uses the first value of a repeated scopeId parameter', async () => {
+    await renderToday(['A', 'B'], ['A>B']);
+
+    await act(async () => router.navigate('/why-on-top?scopeId=today&scopeId=tomorrow'));
+
+    expect(screen.getByTestId('comparison-row')).toHaveTextContent(/BeatB/);
   });
 
   test('shows a path through a finished task as one row', async () => {
@@ -137,6 +146,23 @@ describe('Reassess', () => {
     await pressButton('Reassess all');
 
     expect(getChoiceTitles()).toEqual(['A', 'B']);
+  });
+
+  test('switches to the task of a link opened while the sheet is shown', async () => {
+    await renderToday(['A', 'B'], ['A>B']);
+    await pressTaskMenuItem('A', 'Reassess');
+
+    await act(async () => router.navigate('/reassess?scopeId=today&taskId=B'));
+
+    expect(screen.getByTestId('comparison-row')).toHaveTextContent(/Lost toA/);
+  });
+
+  test('shows an empty state for a scope without tasks', async () => {
+    await renderToday([]);
+
+    await pressOverflowItem('Reassess');
+
+    expect(screen.getByText('Nothing to reassess')).toBeOnTheScreen();
   });
 
   test('deletes the comparisons of every chosen task', async () => {

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { RankingScreen } from '@/components/ranking/RankingScreen';
+import { useSearchParam } from '@/hooks/useSearchParam';
 
 export default function WorkspaceRoute() {
-  const { scopeId } = useLocalSearchParams<{ scopeId: string }>();
+  const scopeId = useSearchParam('scopeId');
   return <RankingScreen key={scopeId} scopeId={scopeId} />;
 }
