@@ -7,7 +7,7 @@ import type { FakeRemindersDatabase } from '@/test/fakes/FakeRemindersDatabase';
 import { WRITE_METHODS } from '@/test/fakes/RemindersFaultInjector';
 import type { Task } from '@/types/task';
 
-import { receiveWorkspace } from './receiveWorkspace';
+import { writeRemoteWorkspace } from './remoteWorkspace';
 
 const NEW_TITLES = ['Call the plumber', 'Reply to Priya', 'Water the plants', 'Charge the bike lights'];
 
@@ -79,7 +79,12 @@ export const DEV_ACTIONS_BY_SECTION: Record<string, DevAction[]> = {
     },
   ],
   Sync: [
-    { label: 'Receive a workspace from an iPad', icon: 'cloud', run: receiveWorkspace },
+    { label: 'Receive a workspace from an iPad', icon: 'cloud', run: writeRemoteWorkspace },
+    {
+      label: 'Delete that workspace on the iPad',
+      icon: 'trash',
+      run: (gateways) => writeRemoteWorkspace(gateways, { deleted: true }),
+    },
     { label: 'Send a push', icon: 'inbox', run: ({ push }) => push.emitMessage() },
     { label: 'Sign out of iCloud', icon: 'cloudOff', run: (gateways) => setCloudAvailable(gateways, false) },
     { label: 'Change the iCloud account', icon: 'cloud', run: ({ cloudSync }) => cloudSync.changeAccount() },

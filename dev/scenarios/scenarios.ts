@@ -1,4 +1,6 @@
 import { getStorageKey } from '@/services/persistence/storedField';
+import { encodeStoredValue } from '@/services/persistence/storedValue';
+import { buildComparisons } from '@/test/builders';
 import type { FakeGateways } from '@/test/fakes/createFakeGateways';
 import type { PermissionStatus } from '@/types/permissionStatus';
 
@@ -23,6 +25,12 @@ export interface Scenario {
 
 const RANKED_ANSWERS = { today: {}, 'client-work': {}, 'house-move': { answerCount: 3 }, personal: {} };
 
+const CYCLIC_COMPARISONS = buildComparisons([
+  'book-the-dentist>send-the-revised-proposal',
+  'send-the-revised-proposal>return-the-library-books',
+  'return-the-library-books>book-the-dentist',
+]);
+
 export const SCENARIOS = {
   onboarding: { description: 'A new install', permissionStatus: 'undetermined' },
   denied: { description: 'Access to Reminders is off', permissionStatus: 'denied' },
@@ -39,10 +47,24 @@ export const SCENARIOS = {
     description: 'Old answers that Priority Health reports',
     answers: { today: {}, tomorrow: { ageInDays: 21 } },
   },
+  cycle: {
+    description: 'The stored comparisons form a cycle, and iCloud never responds',
+    injectFaults: ({ storage, cloudSync }) => {
+      storage.items.set(getStorageKey('comparisons'), encodeStoredValue(CYCLIC_COMPARISONS));
+      // A sync removes cycles, even when it fails.
+      cloudSync.getItems = () => new Promise(() => {});
+    },
+  },
   slow: {
     description: 'Reminders takes 4 seconds to respond',
     hasFetchedTasks: false,
     injectFaults: ({ reminders }) => reminders.faults.add({ kind: 'delay', delayMs: 4_000 }),
+  },
+  hanging: {
+    description: 'Three workspaces, and the first fetch never returns',
+    hasFetchedTasks: false,
+    answers: RANKED_ANSWERS,
+    injectFaults: ({ reminders }) => reminders.faults.add({ kind: 'hang' }),
   },
   failing: {
     description: 'Reminders fails after an earlier fetch',

@@ -6,12 +6,13 @@ import type { FakeGateways } from '@/test/fakes/createFakeGateways';
 
 const DEVICE_ID = 'ipad';
 
-/** Writes the cloud key of a second device that created a workspace of all lists. */
-export function receiveWorkspace({ cloudSync, device }: FakeGateways): void {
+/** Writes the cloud key of a second device whose only record is a workspace of all lists. */
+export function writeRemoteWorkspace({ cloudSync, device }: FakeGateways, { deleted = false } = {}): void {
   const now = device.getNow();
   const workspace = {
     ...createScope({ id: 'from-ipad', kind: 'workspace', name: 'From my iPad', createdAt: now }),
     includesAllLists: true,
+    deleted,
     updatedAt: now,
     updatedBy: DEVICE_ID,
   };
