@@ -49,6 +49,30 @@ test('task that cannot be edited', async ({ app, page }) => {
   await app.captureScreen('task-loading');
 });
 
+test('task that is already done', async ({ app, page }) => {
+  await app.openScenario('ranked', '/task?taskId=book-the-dentist');
+  await app.pressButton('Complete reminder');
+  await page.getByRole('button', { name: 'Undo Complete' }).waitFor();
+  await app.waitUntilSettled();
+  await app.openScenario('ranked', '/task?taskId=book-the-dentist');
+  await page.getByText('This reminder is already done').waitFor();
+  await app.captureScreen('task-completed');
+});
+
+for (const [name, scenario, taskId] of [
+  ['top-task', 'confirmed', 'file-the-quarterly-tax-return'],
+  ['choice', 'unranked', 'file-the-quarterly-tax-return'],
+  ['row', 'ranked', 'send-the-revised-proposal'],
+] as const) {
+  test(`a 200-character title: ${name}`, async ({ app, page }) => {
+    await app.openScenario(scenario, `/task?taskId=${taskId}`);
+    await page.getByLabel('Title').fill(LONG_TITLE);
+    await app.pressButton('Done');
+    await app.waitForToastToClose(/^Saved/);
+    await app.captureScreen(`long-title-${name}`, ['phone', 'smallPhone']);
+  });
+}
+
 test('New Reminder', async ({ app, page }) => {
   await app.openScenario('ranked', '/new-reminder?scopeId=today');
   await app.captureScreen('new-reminder', ALL_DEVICES);

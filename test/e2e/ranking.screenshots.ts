@@ -41,8 +41,7 @@ test('a new task and a review', async ({ app, page }) => {
   await app.runDevAction('Add a reminder');
   await page.getByText('Leading').waitFor();
   await app.captureScreen('today-new-task');
-  await app.pressButton('More');
-  await app.pressMenuItem('Review');
+  await app.pressOverflowItem('Review');
   await app.captureScreen('today-review');
 });
 
@@ -51,6 +50,17 @@ test('Reassess', async ({ app }) => {
   await app.captureScreen('reassess');
   await app.pressButton('Choose tasks');
   await app.captureScreen('reassess-choose');
+});
+
+test('Reassess with no task', async ({ app }) => {
+  await app.openScenario('empty', '/reassess?scopeId=today');
+  await app.captureScreen('reassess-no-tasks');
+});
+
+test('Reassess with no task chosen', async ({ app, page }) => {
+  await app.openScenario('ranked', '/reassess?scopeId=today');
+  await page.getByRole('checkbox').click();
+  await app.captureScreen('reassess-none-chosen');
 });
 
 test('Reassess with a missing list', async ({ app, page }) => {
@@ -62,8 +72,7 @@ test('Reassess with a missing list', async ({ app, page }) => {
 
 test('bulk select', async ({ app, page }) => {
   await app.openScenario('ranked');
-  await app.pressButton('More');
-  await app.pressMenuItem('Select');
+  await app.pressOverflowItem('Select');
   for (const index of [2, 3, 5]) await page.getByRole('checkbox').nth(index).click();
   await app.captureScreen('bulk-select', ALL_DEVICES);
   await app.pressButton('Delete');
@@ -78,6 +87,39 @@ test('a long list with many overdue tasks', async ({ app }) => {
   await app.captureScreen('today-four-choices');
 });
 
+test('the Overdue section', async ({ app, page }) => {
+  await app.openScenario('ranked', '/plan?day=today');
+  await page.getByRole('switch', { name: 'Include overdue tasks' }).click();
+  await app.pressButton('Save');
+  await app.waitForToastToClose('Today is planned');
+  await app.scrollToEnd();
+  await app.captureScreen('today-overdue-collapsed');
+  await app.pressButton(/^Overdue/);
+  await app.scrollToEnd();
+  await app.captureScreen('today-overdue-expanded');
+});
+
+test('a day with only deferred tasks', async ({ app, page }) => {
+  await app.openScenario('ranked');
+  await app.pressOverflowItem('Select');
+  await app.pressButton('Select all');
+  await app.pressButton('Reschedule');
+  await app.pressButton(/^Later today/);
+  await page.getByText('Nothing for right now').waitFor();
+  await app.captureScreen('today-all-deferred');
+});
+
+test('an empty Tomorrow', async ({ app }) => {
+  await app.openScenario('empty', '/tomorrow');
+  await app.captureScreen('tomorrow-empty');
+});
+
+test('an empty workspace', async ({ app, page }) => {
+  await app.openScenario('no-lists', '/workspaces/house-move');
+  await page.getByRole('button', { name: 'Choose lists' }).waitFor();
+  await app.captureScreen('workspace-empty');
+});
+
 test('Tomorrow with a weak #1', async ({ app }) => {
   await app.openScenario('stale', '/tomorrow');
   await app.captureScreen('tomorrow-weak-top-task');
@@ -85,8 +127,7 @@ test('Tomorrow with a weak #1', async ({ app }) => {
 
 test('a finished day', async ({ app }) => {
   await app.openScenario('ranked');
-  await app.pressButton('More');
-  await app.pressMenuItem('Select');
+  await app.pressOverflowItem('Select');
   await app.pressButton('Select all');
   await app.pressButton('Complete');
   await app.captureScreen('today-all-done');

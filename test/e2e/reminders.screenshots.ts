@@ -3,8 +3,7 @@ import { test } from './support/fixtures';
 test('a failed bulk write', async ({ app, page }) => {
   await app.openScenario('ranked');
   await app.runDevAction('Fail writes to Reminders');
-  await app.pressButton('More');
-  await app.pressMenuItem('Select');
+  await app.pressOverflowItem('Select');
   for (const index of [2, 3, 4, 5]) await page.getByRole('checkbox').nth(index).click();
   await app.pressButton('Complete');
   await page.getByText('Couldn’t complete 4 tasks').waitFor();

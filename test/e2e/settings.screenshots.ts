@@ -13,21 +13,24 @@ test('Priority Health with findings', async ({ app }) => {
   await app.captureScreen('health-fixed');
 });
 
+test('Priority Health with a cycle', async ({ app, page }) => {
+  await app.openScenario('cycle', '/settings/health');
+  await page.getByText('Conflicting answers').waitFor();
+  await app.captureScreen('health-cycle');
+});
+
 test('Priority Health without findings', async ({ app }) => {
   await app.openScenario('ranked', '/settings/health');
   await app.captureScreen('health-clean');
 });
 
-test('troubleshooter with passing checks', async ({ app, page }) => {
+test('troubleshooter with passing checks', async ({ app }) => {
   await app.openScenario('ranked', '/settings/troubleshooter');
   await app.captureScreen('troubleshooter');
   await app.pressButton(/Where are you stuck/);
   await app.captureScreen('troubleshooter-scope-menu');
-  await app.pressButton('Cancel');
-  await page
-    .getByText(/^Foremost \d/)
-    .last()
-    .scrollIntoViewIfNeeded();
+  await app.pressMenuItem('Cancel');
+  await app.scrollToEnd();
   await app.captureScreen('troubleshooter-task-help');
   await app.pressButton('Reset comparisons');
   await app.captureScreen('troubleshooter-reset');

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
 
 const PROPOSAL = 'Send the revised proposal';
@@ -9,15 +10,13 @@ const KITCHEN_TAP = 'Fix the leaking kitchen tap';
 const SUBSCRIPTION = 'Cancel the unused subscription';
 /** The planned tasks, most important first. */
 const TITLES = [PROPOSAL, PORTFOLIO, DENTIST, KITCHEN_TAP, SUBSCRIPTION, 'Pick up the prescription'];
-/** Longer than the input lock after an answer, and than the save delay. */
-const SETTLE_DURATION_MS = 1_000;
 
-async function answerComparison(page: Page): Promise<void> {
+async function answerComparison(app: AppDriver, page: Page): Promise<void> {
   const choices = page.getByTestId('choice-title');
   const choiceTitles = await choices.allTextContents();
   const winnerTitle = TITLES.find((title) => choiceTitles.includes(title));
   await choices.filter({ hasText: winnerTitle }).click();
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await app.waitUntilSettled();
 }
 
 test('a whole day survives a reload', async ({ app, page }) => {
@@ -40,12 +39,12 @@ test('a whole day survives a reload', async ({ app, page }) => {
   });
 
   await test.step('rank', async () => {
-    for (let count = 1; count < TITLES.length; count += 1) await answerComparison(page);
+    for (let count = 1; count < TITLES.length; count += 1) await answerComparison(app, page);
     await expect(topTaskTitle).toHaveText(PROPOSAL);
   });
 
   await test.step('complete', async () => {
-    while (await page.getByTestId('comparison-card').isVisible()) await answerComparison(page);
+    while (await page.getByTestId('comparison-card').isVisible()) await answerComparison(app, page);
     await app.pressButton(`Complete ${PROPOSAL}`);
     await expect(topTaskTitle).toHaveText(PORTFOLIO);
   });
@@ -60,8 +59,7 @@ test('a whole day survives a reload', async ({ app, page }) => {
   });
 
   await test.step('bulk move', async () => {
-    await app.pressButton('More');
-    await app.pressMenuItem('Select');
+    await app.pressOverflowItem('Select');
     await getCheckbox(KITCHEN_TAP).click();
     await getCheckbox(SUBSCRIPTION).click();
     await app.pressButton('Move');
@@ -86,7 +84,7 @@ test('a whole day survives a reload', async ({ app, page }) => {
   });
 
   await test.step('reload', async () => {
-    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await app.waitUntilSettled();
     await page.reload();
     await expect(getTaskRow(DENTIST)).toBeAttached();
     await expect(getTaskRow(KITCHEN_TAP)).toContainText('Home');

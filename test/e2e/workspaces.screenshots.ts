@@ -34,3 +34,18 @@ test('missing lists and workspaces', async ({ app }) => {
   await app.openScenario('ranked', '/workspace-form?scopeId=unknown');
   await app.captureScreen('workspace-form-not-found');
 });
+
+test('workspaces before the first fetch', async ({ app }) => {
+  await app.openScenario('hanging', '/workspaces');
+  await app.captureScreen('workspaces-loading');
+});
+
+test('a workspace deleted on another device during an edit', async ({ app, page }) => {
+  await app.openScenario('ranked', '/workspaces');
+  await app.runDevAction('Receive a workspace from an iPad');
+  await app.pressButton(/From my iPad/);
+  await app.pressButton('Edit');
+  await app.runDevAction('Delete that workspace on the iPad');
+  await page.getByText('This workspace was deleted on another device').waitFor();
+  await app.captureScreen('workspace-form-deleted');
+});

@@ -7,7 +7,10 @@ import type { ScenarioName } from '@/dev/scenarios/scenarios';
 const START_TIME = '2027-01-08T09:41:00Z';
 const LAUNCH_TIMEOUT_MS = 120_000;
 const ANIMATION_DURATION_MS = 500;
+/** Longer than the input lock after an answer, and than the save delay. */
+const SETTLE_DURATION_MS = 1_000;
 const SWIPE_DISTANCE = 110;
+const MAX_SCROLL_DISTANCE = 10_000;
 
 const DEVICES = {
   phone: { viewport: { width: 393, height: 852 }, insets: { top: 59, bottom: 34 }, fileSuffix: '' },
@@ -46,6 +49,28 @@ export class AppDriver {
     const itemHandle = await item.elementHandle();
     await item.click();
     await itemHandle?.waitForElementState('hidden');
+  }
+
+  async pressOverflowItem(label: string): Promise<void> {
+    await this.pressButton('More');
+    await this.pressMenuItem(label);
+  }
+
+  async waitUntilSettled(): Promise<void> {
+    await this.page.waitForTimeout(SETTLE_DURATION_MS);
+  }
+
+  async waitForToastToClose(message: string | RegExp): Promise<void> {
+    await this.page.getByText(message).waitFor();
+    await this.page.getByText(message).waitFor({ state: 'hidden' });
+  }
+
+  /** Uses the wheel, because a virtualized list has no element to scroll to. */
+  async scrollToEnd(): Promise<void> {
+    const { width, height } = DEVICES.phone.viewport;
+    await this.waitUntilSettled();
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, MAX_SCROLL_DISTANCE);
   }
 
   /** Waits for the input lock to end, because Playwright scrolls the page when it retries a click. */
