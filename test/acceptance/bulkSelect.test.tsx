@@ -9,6 +9,7 @@ import {
   pressAlertButton,
   pressButton,
   pressCheckbox,
+  pressElement,
   pressMenuItem,
   SETTLE_DURATION_MS,
 } from '@/test/interactions';
@@ -40,7 +41,7 @@ test('check 10: one named undo step reopens three completed tasks', async () => 
   await pressButton('Complete');
   expect(await getOpenTaskValues(gateways, 'id')).toEqual(['D']);
 
-  await pressCheckbox(screen.getByText('Undo Complete'));
+  await pressElement(screen.getByText('Undo Complete'));
 
   expect((await getOpenTaskValues(gateways, 'id')).sort()).toEqual(['A', 'B', 'C', 'D']);
 });
