@@ -23,10 +23,10 @@ test.describe('render error', () => {
     await app.openScenario('ranked');
     await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
     // Tomorrow formats its date while it renders.
-    await page.evaluate(() => {
+    await page.getByRole('tab', { name: 'Tomorrow' }).evaluate((tab: HTMLElement) => {
       Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined });
+      tab.click();
     });
-    await app.pressTab('Tomorrow');
     await page.getByText('Something went wrong').waitFor();
     await app.captureScreen('error');
   });
