@@ -83,7 +83,7 @@ export function createPersistenceService(
     saveTimer ??= setTimeout(flushState, delay);
   }
 
-  function start(): void {
+  function startService(): void {
     unsubscribeFunctions = [
       store.subscribe((state, previousState) => {
         const hasChanged = PERSISTED_FIELDS.some((field) => state[field] !== previousState[field]);
@@ -97,14 +97,14 @@ export function createPersistenceService(
     scheduleSave(SAVE_DELAY_MS);
   }
 
-  function stop(): void {
+  function stopService(): void {
     isStopped = true;
     clearTimeout(saveTimer);
     clearTimeout(loadTimer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { loadState, retryLoad: () => resumeLoad(), flushState, start, stop };
+  return { loadState, retryLoad: () => resumeLoad(), flushState, start: startService, stop: stopService };
 }
 
 /** Returns a gateway that rejects once `isStopped` returns true, which ends a load or save in progress. */

@@ -69,7 +69,7 @@ export function createRemindersService(
     store.setState((state) => ({ pendingWrites: removeWrites(state.pendingWrites, writeIds) }));
   }
 
-  function start(): void {
+  function startService(): void {
     unsubscribeFunctions = [
       gateways.reminders.subscribe(handleChangeEvent),
       gateways.device.subscribeToForeground(handleForegroundChange),
@@ -78,7 +78,7 @@ export function createRemindersService(
     handleForegroundChange(true);
   }
 
-  function stop(): void {
+  function stopService(): void {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     scheduleRefresh.cancel();
     scheduleRetry.cancel();
@@ -86,5 +86,12 @@ export function createRemindersService(
     client.stop();
   }
 
-  return { start, stop, requestPermission, refreshTasks, retryWrites, discardWrites };
+  return {
+    start: startService,
+    stop: stopService,
+    requestPermission,
+    refreshTasks,
+    retryWrites,
+    discardWrites,
+  };
 }

@@ -97,7 +97,7 @@ export function createWriteQueue(
     void sendWrites();
   }
 
-  function start(): void {
+  function startQueue(): void {
     unsubscribe = store.subscribe((state, previousState) => {
       if (state.permissionStatus !== previousState.permissionStatus) retryTransientFailures();
       if (state.pendingWrites === previousState.pendingWrites) return;
@@ -106,10 +106,10 @@ export function createWriteQueue(
     });
   }
 
-  function stop(): void {
+  function stopQueue(): void {
     unsubscribe();
     deleteDelay.clearDelays();
   }
 
-  return { start, stop, retryTransientFailures, sendDelayedDeletes };
+  return { start: startQueue, stop: stopQueue, retryTransientFailures, sendDelayedDeletes };
 }

@@ -53,7 +53,7 @@ export function createCloudSyncService(
     }
   }
 
-  function start(): void {
+  function startService(): void {
     isRunning = true;
     adoptSyncState(store);
     unsubscribeFunctions = [
@@ -72,11 +72,11 @@ export function createCloudSyncService(
     void syncNow();
   }
 
-  function stop(): void {
+  function stopService(): void {
     isRunning = false;
     scheduleSync.cancel();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { start, stop, syncNow, acceptAccountChange, declineAccountChange };
+  return { start: startService, stop: stopService, syncNow, acceptAccountChange, declineAccountChange };
 }

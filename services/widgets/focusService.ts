@@ -49,7 +49,7 @@ export function createFocusService(store: AppStore, gateways: Pick<Gateways, 'li
     void updateNow();
   }
 
-  function start(): void {
+  function startService(): void {
     isRunning = true;
     unsubscribeFunctions = [
       store.subscribe(handleStateChange),
@@ -58,11 +58,11 @@ export function createFocusService(store: AppStore, gateways: Pick<Gateways, 'li
     void updateNow();
   }
 
-  function stop(): void {
+  function stopService(): void {
     isRunning = false;
     scheduleUpdate.cancel();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { start, stop };
+  return { start: startService, stop: stopService };
 }

@@ -71,7 +71,7 @@ export function createWidgetsService(
     void syncWidgets();
   }
 
-  function start(): void {
+  function startService(): void {
     isRunning = true;
     unsubscribeFunctions = [
       store.subscribe(handleStateChange),
@@ -81,12 +81,12 @@ export function createWidgetsService(
     void syncWidgets();
   }
 
-  function stop(): void {
+  function stopService(): void {
     isRunning = false;
     scheduleSync.cancel();
     clearTimeout(nextRunTimer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { start, stop };
+  return { start: startService, stop: stopService };
 }
