@@ -25,7 +25,7 @@ test('a fresh install explains the access before requesting it', async () => {
   expect(gateways.reminders.faults.getCallCount('requestPermission')).toBe(0);
 });
 
-test('a denied request shows the blocked screen with Open Settings', async () => {
+test('check 1: a denied request shows the blocked screen with Open Settings', async () => {
   await launchApp({ permissionStatus: 'undetermined', permissionResponse: 'denied' });
 
   await pressButton('Continue');
