@@ -5,7 +5,8 @@ import {
   type ExplanationRow,
   findIntermediateTaskIds,
   findUndefeatedTasks,
-  isInOpenReview,
+  getVisibleComparisons,
+  type RankingInput,
   recordComparisons,
 } from '@/lib/ranking';
 import { describeIntermediateTask, describeTasks, quoteTitle } from '@/lib/tasks/quotedTitles';
@@ -13,7 +14,7 @@ import { formatCount } from '@/lib/text/plural';
 import type { AppState, AppStore } from '@/stores/appStore';
 import { commitChange } from '@/stores/commitChange';
 import { selectRankingInput } from '@/stores/selectors/ranking';
-import { selectOpenReview, selectOpenReviews, selectScopeTasks } from '@/stores/selectors/scopes';
+import { selectOpenReviews, selectScopeTasks } from '@/stores/selectors/scopes';
 import { selectTask, selectTasks } from '@/stores/selectors/tasks';
 import { getNextVersion } from '@/stores/selectors/timestamps';
 import type { Comparison } from '@/types/comparison';
@@ -46,17 +47,16 @@ function recordAnswer(
   return recordComparisons(comparisons, newComparisons, selectOpenReviews(store.getState()));
 }
 
-/** Leaves the comparisons of other scopes' open reviews untouched. */
+/** Deletes the matches that `visibility` sees. A `reviewStartedAt` of 0 includes those from before an open review. */
 function deleteVisibleComparisons(
   state: AppState,
-  scopeId: string | null,
+  visibility: Pick<RankingInput, 'scopeId' | 'reviewStartedAt'>,
   isMatch: (comparison: Comparison) => boolean,
 ): Comparison[] {
-  const otherReviews = selectOpenReviews(state).filter((review) => review.scopeId !== scopeId);
-  return deleteComparisons(
-    state.comparisons,
-    (comparison) => isMatch(comparison) && !isInOpenReview(comparison, otherReviews),
-  );
+  const comparisons = state.comparisons.filter(isMatch);
+  const openReviews = selectOpenReviews(state);
+  const visibleMatches = new Set(getVisibleComparisons({ ...visibility, comparisons, openReviews }));
+  return deleteComparisons(state.comparisons, (comparison) => visibleMatches.has(comparison));
 }
 
 export function answerComparison(store: AppStore, answer: Answer): void {
@@ -71,7 +71,11 @@ export function makeTopTask(store: AppStore, scopeId: string, taskId: string): v
   const task = selectTask(state, taskId);
   if (!task) return;
 
-  const comparisons = deleteVisibleComparisons(state, scopeId, ({ loserId }) => loserId === task.id);
+  const comparisons = deleteVisibleComparisons(
+    state,
+    { scopeId, reviewStartedAt: 0 },
+    ({ loserId }) => loserId === task.id,
+  );
   const loserIds = findUndefeatedTasks({ ...selectRankingInput(state, scopeId), comparisons })
     .map(({ id }) => id)
     .filter((id) => id !== task.id);
@@ -115,17 +119,14 @@ export function reassessTasks(store: AppStore, scopeId: string | null, taskIds: 
   const state = store.getState();
   const tasks = selectTasks(state, taskIds);
   const ids = new Set(tasks.map((task) => task.id));
-  const review = scopeId === null ? undefined : selectOpenReview(state, scopeId);
-  const minCreatedAt = review?.reviewStartedAt ?? 0;
   commitChange(store, {
     actionName: 'Reassess',
     message: `Reassessing ${describeTasks(tasks)}`,
     tables: {
       comparisons: deleteVisibleComparisons(
         state,
-        scopeId,
-        ({ winnerId, loserId, createdAt }) =>
-          createdAt >= minCreatedAt && (ids.has(winnerId) || ids.has(loserId)),
+        { scopeId: scopeId ?? undefined },
+        ({ winnerId, loserId }) => ids.has(winnerId) || ids.has(loserId),
       ),
     },
   });
@@ -136,7 +137,7 @@ export function deleteTaskLosses(store: AppStore, taskId: string): void {
   commitChange(store, {
     actionName: 'Reassess',
     message: `Reassessing ${describeTasks(selectTasks(state, [taskId]))}`,
-    tables: { comparisons: deleteVisibleComparisons(state, null, ({ loserId }) => loserId === taskId) },
+    tables: { comparisons: deleteVisibleComparisons(state, {}, ({ loserId }) => loserId === taskId) },
   });
 }
 
@@ -147,7 +148,9 @@ export function resetScope(store: AppStore, scopeId: string): void {
     actionName: 'Reset',
     message: 'Comparisons reset',
     tables: {
-      comparisons: deleteVisibleComparisons(state, scopeId, ({ loserId }) => candidateIds.has(loserId)),
+      comparisons: deleteVisibleComparisons(state, { scopeId, reviewStartedAt: 0 }, ({ loserId }) =>
+        candidateIds.has(loserId),
+      ),
     },
   });
 }
