@@ -6,16 +6,23 @@ import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { formatAge } from '@/lib/dates/labels';
 import { findWeakTopTask, type Ranking } from '@/lib/ranking';
 import { startReview } from '@/stores/actions/reviews';
-import type { AppState } from '@/stores/appStore';
+import { createSelector } from '@/stores/selectors/createSelector';
 import { selectOpenReviews } from '@/stores/selectors/scopes';
 
-function selectHintText(state: AppState, ranking: Ranking): string | null {
-  const { comparisons, now } = state;
-  const finding = findWeakTopTask({ ranking, comparisons, openReviews: selectOpenReviews(state), now });
-  if (finding?.reason === 'stale') return `Ranked ${formatAge(now - finding.newestWinAt)} ago.`;
-  // A tie can confirm #1 between two questions, and a new line would then move the choices.
-  return finding && ranking.nextChoices.length === 0 ? 'Won only on ties.' : null;
-}
+const selectHintText = createSelector(
+  [
+    (_state, ranking: Ranking) => ranking,
+    (state) => state.comparisons,
+    selectOpenReviews,
+    (state) => state.now,
+  ],
+  (ranking, comparisons, openReviews, now): string | null => {
+    const finding = findWeakTopTask({ ranking, comparisons, openReviews, now });
+    if (finding?.reason === 'stale') return `Ranked ${formatAge(now - finding.newestWinAt)} ago.`;
+    // A tie can confirm #1 between two questions, and a new line would then move the choices.
+    return finding && ranking.nextChoices.length === 0 ? 'Won only on ties.' : null;
+  },
+);
 
 export function WeakTopTaskHint({ scopeId, ranking }: { scopeId: string; ranking: Ranking }) {
   const store = useAppStore();
