@@ -19,7 +19,7 @@ export interface ScheduleOptions {
 export function rescheduleMemberships(
   store: AppStore,
   rescheduledTasks: Task[],
-  { isDeferred }: ScheduleOptions,
+  { isDeferred }: ScheduleOptions = {},
 ): DayMembership[] {
   const state = store.getState();
   const date = getCalendarDate(store.getNow());

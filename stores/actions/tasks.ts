@@ -41,12 +41,7 @@ export function createTask(
 }
 
 /** `task` holds the values from before the edit, against which a conflicting change is detected. */
-export function editTask(
-  store: AppStore,
-  task: Task,
-  changes: Partial<TaskFields>,
-  options: ScheduleOptions = {},
-): void {
+export function editTask(store: AppStore, task: Task, changes: Partial<TaskFields>): void {
   if (Object.keys(changes).length === 0) return;
   const editedTask = { ...task, ...changes };
   commitChange(store, {
@@ -54,9 +49,7 @@ export function editTask(
     message: `Saved ${quoteTitle(editedTask)}`,
     operations: [{ kind: 'update', task, changes }],
     tables:
-      editedTask.dueAt === task.dueAt
-        ? {}
-        : { dayMemberships: rescheduleMemberships(store, [editedTask], options) },
+      editedTask.dueAt === task.dueAt ? {} : { dayMemberships: rescheduleMemberships(store, [editedTask]) },
   });
 }
 
